@@ -1,0 +1,59 @@
+// One unbroken run of readings, and the distance that alerts should use: the
+// smoothed one less its lag, or a sudden nearer one.
+import { clamp } from '../../helpers/numbers';
+import type { TimedDistance } from '../reading';
+import { APPROACH_WINDOW_MS, findApproach, type Approach } from './approach';
+import { RAW_WEIGHT, Smoother } from './Smoother';
+import { SuddenObstacle } from './SuddenObstacle';
+
+const FORGET_AFTER_MS = 500;
+const LAG_IN_READINGS = (1 - RAW_WEIGHT) / RAW_WEIGHT;
+/** Less than any camera's delay, so the distance never runs ahead of truth. */
+const LATENCY_ALLOWED_S = 0.05;
+const MAX_LAG_M = 0.6;
+
+export interface TrackedDistance {
+  smoothedM: number;
+  distanceM: number;
+  /** Zero unless the user is steadily walking toward it. */
+  closingMPerS: number;
+}
+
+function lagM(smoothedM: number, approach: Approach): number {
+  const { speedMPerS, readingIntervalS, fittedM } = approach;
+  // In a walk's first steps the smoothing has not yet fallen fully behind.
+  const smoothingLagM = Math.min(
+    speedMPerS * LAG_IN_READINGS * readingIntervalS,
+    smoothedM - fittedM,
+  );
+  return clamp(smoothingLagM + speedMPerS * LATENCY_ALLOWED_S, 0, MAX_LAG_M);
+}
+
+export class Track {
+  private readonly smoother = new Smoother();
+  private readonly sudden = new SuddenObstacle();
+  private recent: TimedDistance[] = [];
+  private newestMs = NaN;
+
+  /** Whether a reading belongs to this run. */
+  continuesWith({ timestampMs }: TimedDistance): boolean {
+    const gapMs = timestampMs - this.newestMs;
+    return gapMs > 0 && gapMs <= FORGET_AFTER_MS;
+  }
+
+  add(reading: TimedDistance): TrackedDistance {
+    this.newestMs = reading.timestampMs;
+    this.recent = [...this.recent, reading].filter(
+      each => this.newestMs - each.timestampMs <= APPROACH_WINDOW_MS,
+    );
+    const suddenM = this.sudden.add(reading, this.smoother.smoothedM);
+    const smoothedM = this.smoother.add(reading);
+    const approach = findApproach(this.recent);
+    const timelyM = smoothedM - (approach ? lagM(smoothedM, approach) : 0);
+    return {
+      smoothedM,
+      distanceM: clamp(timelyM, 0, suddenM ?? Infinity),
+      closingMPerS: approach?.speedMPerS ?? 0,
+    };
+  }
+}
