@@ -1,0 +1,25 @@
+// The app's tests, on React Native's own preset.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@iternio',
+  '@sayem314',
+  'standard-navigation',
+  'franc-min',
+  'trigram-utils',
+  'n-gram',
+  'collapse-white-space',
+  'eld',
+];
+
+module.exports = {
+  displayName: 'mobile',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+};
