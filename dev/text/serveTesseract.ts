@@ -1,5 +1,5 @@
 // A Vite plugin that serves the recogniser's files under /tesseract/.
-import { createReadStream } from 'node:fs';
+import { createReadStream, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
 import type { Plugin } from 'vite';
@@ -9,6 +9,12 @@ import { BROWSER_FILES } from './files';
 export function serveTesseract(): Plugin {
   return {
     name: 'serve-tesseract',
+    generateBundle() {
+      for (const file of BROWSER_FILES) {
+        const fileName = `tesseract/${basename(file)}`;
+        this.emitFile({ type: 'asset', fileName, source: readFileSync(file) });
+      }
+    },
     configureServer({ middlewares }) {
       for (const file of BROWSER_FILES) {
         const type = file.endsWith('.js')
