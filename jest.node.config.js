@@ -13,6 +13,11 @@ module.exports = {
   roots: ['<rootDir>/packages/shared', '<rootDir>/dev'],
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/e2e/'],
+  // eld exports itself only to `import`, and Jest loads everything by `require`.
+  moduleNameMapper: {
+    '^eld/extrasmall$':
+      '<rootDir>/node_modules/eld/src/entries/static.extrasmall.js',
+  },
   transform: {
     '\\.[jt]s$': [
       'babel-jest',

@@ -32,8 +32,10 @@ export class Vibration {
   }
 
   tap(): void {
-    this.endPattern();
-    this.drive(this.strength(), strength => this.haptics.tap(strength));
+    this.drive(this.strength(), strength => {
+      this.endPattern();
+      this.haptics.tap(strength);
+    });
   }
 
   softTap(): void {
@@ -64,11 +66,11 @@ export class Vibration {
 
   /** Starts the unbroken vibration, or brings it to the present strength. */
   hold(): void {
-    this.endPattern();
     const strength = this.strength();
     if (strength === this.held) return;
     this.release();
     this.drive(strength, chosen => {
+      this.endPattern();
       this.haptics.hold(chosen);
       this.held = chosen;
     });

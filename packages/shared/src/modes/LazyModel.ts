@@ -3,7 +3,11 @@
 import type { Scope } from '../helpers/Scope';
 import type { Model, ModelName, ModelRuntime } from '../services';
 
-const LOAD_LIMIT_MS = 20_000;
+const LOAD_LIMITS_MS: Record<ModelName, number> = {
+  depth: 8000,
+  detector: 20_000,
+  signature: 8000,
+};
 
 export class LazyModel {
   private loading: Promise<Model> | null = null;
@@ -16,16 +20,28 @@ export class LazyModel {
     owner.onClose(() => this.unload());
   }
 
+  /** Starts loading, so that the first run need not wait. */
+  preload(): void {
+    this.withModel(async () => undefined).catch(() => undefined);
+  }
+
   /** Rejects if loading fails, or if the run fails or passes `limitMs`. */
-  async run(
+  run(
     inputs: Parameters<Model['run']>[0],
     limitMs: number,
   ): Promise<Float32Array[]> {
+    return this.withModel(model =>
+      this.owner.within(limitMs, model.run(inputs)),
+    );
+  }
+
+  private async withModel<T>(work: (model: Model) => Promise<T>): Promise<T> {
     if (!this.owner.isOpen) throw new Error('The model is no longer wanted');
     const loading = (this.loading ??= this.runtime.load(this.name));
     try {
-      const model = await this.owner.within(LOAD_LIMIT_MS, loading);
-      return await this.owner.within(limitMs, model.run(inputs));
+      return await work(
+        await this.owner.within(LOAD_LIMITS_MS[this.name], loading),
+      );
     } catch (error) {
       if (this.loading === loading) this.unload();
       throw error;

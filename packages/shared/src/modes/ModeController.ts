@@ -5,7 +5,7 @@ import type { Scope } from '../helpers/Scope';
 import { Store } from '../helpers/Store';
 import type { OnboardingState, Settings } from '../settings/records';
 import type { StoredRecord } from '../settings/StoredRecord';
-import type { SpeechQueue } from '../speech/SpeechQueue';
+import type { SpeechQueue, Utterance } from '../speech/SpeechQueue';
 import { CAMERA_ACCESS_NEEDED, type CameraAccess } from './CameraAccess';
 import { HeatGuard } from './HeatGuard';
 import { MODE_NAMES, modeAfter, type Mode } from './mode';
@@ -16,6 +16,8 @@ import { watchLight } from './watchLight';
 
 const MODE_PULSE_MS = 60;
 const PERMISSION_CHECK_MS = 1000;
+/** The longest that a mode's name may hold back news that it cannot run. */
+const NAME_LIMIT_MS = 1500;
 
 interface ControllerParts extends ModeParts {
   settings: StoredRecord<Settings>;
@@ -38,12 +40,12 @@ export class ModeController {
     const { appScope, access, services } = parts;
     this.scope = appScope.child();
     this.heat = new HeatGuard(services.device.hot, appScope);
-    appScope.watch(access.permission, () => {
-      if (this.onTap) this.restart();
+    appScope.watch(access.permission, permission => {
+      if (this.onTap) this.restart({ sayName: permission === 'granted' });
     });
     appScope.watch(services.device.foreground, foreground => {
-      if (foreground) access.refresh();
       if (this.homeShown) this.restart();
+      else if (foreground) access.refresh();
     });
   }
 
@@ -66,19 +68,21 @@ export class ModeController {
     this.press(modeAfter(this.mode.get(), steps));
   }
 
-  private restart(): void {
+  private restart({ sayName } = { sayName: true }): void {
     const { appScope, access, cues, services, vibration } = this.parts;
+    this.onTap = null;
+    this.scope.close();
+    this.scope = appScope.child();
+    access.refresh();
+
     const mode = this.mode.get();
     const inView = this.homeShown && services.device.foreground.get();
     const allowed = access.permission.get() === 'granted';
     const radarWasRunning = this.radarRunning;
     this.radarRunning = inView && allowed && mode === 'walking';
 
-    this.onTap = null;
-    this.scope.close();
-    this.scope = appScope.child();
-    if (inView) this.prompt(MODE_NAMES[mode]);
-    else if (radarWasRunning) this.prompt('Walking stopped');
+    if (inView && sayName) this.prompt(MODE_NAMES[mode]);
+    if (!inView && radarWasRunning) this.prompt('Walking stopped');
 
     if (this.radarRunning) cues.play('start');
     else if (radarWasRunning) cues.play('stop');
@@ -107,13 +111,20 @@ export class ModeController {
   }
 
   private refuse(): () => void {
-    const explain = () => this.prompt(CAMERA_ACCESS_NEEDED);
+    const explain = (utterance: Partial<Utterance>) =>
+      this.prompt(CAMERA_ACCESS_NEEDED, utterance);
+    const cancelBreakIn = this.scope.after(NAME_LIMIT_MS, () =>
+      explain({ urgency: 'alert' }),
+    );
     this.parts.cues.play('fault');
-    explain();
-    return explain;
+    explain({ onStart: cancelBreakIn });
+    return () => explain({});
   }
 
-  private prompt(text: string): void {
-    this.parts.speech.say({ text, urgency: 'prompt', topic: text }, this.scope);
+  private prompt(text: string, more?: Partial<Utterance>): void {
+    this.parts.speech.say(
+      { text, urgency: 'prompt', topic: text, ...more },
+      this.scope,
+    );
   }
 }

@@ -4,6 +4,7 @@ import { attempt } from '../helpers/attempt';
 import type { Scope } from '../helpers/Scope';
 import type { Camera, Frame } from '../services';
 import { FreshFeed } from './FreshFeed';
+import { Freshness } from './Freshness';
 import type { Mode } from './mode';
 
 const REOPEN_PAUSE_MS = 250;
@@ -14,6 +15,7 @@ interface Loan {
 }
 
 export class Viewfinder {
+  private readonly freshness = new Freshness();
   private feed: FreshFeed | null = null;
   private awaited: Loan | null = null;
   private halfRate = false;
@@ -26,12 +28,12 @@ export class Viewfinder {
   ) {}
 
   /**
-   * Lends `use` the next frame for at most `limitMs`. Rejects when no fresh
-   * frame comes, when `use` fails or overruns, and when the mode is left.
+   * Lends `work` the next frame for at most `limitMs`. Rejects when no fresh
+   * frame comes, when `work` fails or overruns, and when the mode is left.
    */
   async look<T>(
     limitMs: number,
-    use: (frame: Frame) => Promise<T>,
+    work: (frame: Frame) => Promise<T>,
   ): Promise<T> {
     const loan = (this.awaited ??= { frame: this.capture(), borrowers: 0 });
     loan.borrowers++;
@@ -42,7 +44,7 @@ export class Viewfinder {
       if (this.awaited === loan) this.awaited = null;
     }
     try {
-      return await this.scope.within(limitMs, use(frame));
+      return await this.scope.within(limitMs, work(frame));
     } finally {
       if (--loan.borrowers === 0) attempt(() => frame.release());
     }
@@ -71,7 +73,11 @@ export class Viewfinder {
   private openFeed(): FreshFeed {
     if (!this.scope.isOpen) throw new Error('The mode was left');
     if (this.feed) return this.feed;
-    const feed = new FreshFeed(this.camera.open(this.mode), this.scope.child());
+    const feed = new FreshFeed(
+      this.camera.open(this.mode),
+      this.scope.child(),
+      this.freshness,
+    );
     this.feed = feed;
     feed.scope.onClose(() => (this.feed = null));
     feed.source.setHalfRate(this.halfRate);

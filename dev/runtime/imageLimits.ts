@@ -1,0 +1,3 @@
+// The largest picture that the dev host and the replay command will open.
+
+export const MAX_MEGAPIXELS = 110;
