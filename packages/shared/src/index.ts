@@ -12,6 +12,7 @@ export * from './radar';
 export * from './reading';
 export * from './services';
 export * from './settings/records';
+export * from './setup';
 export * from './speech/languages';
 export * from './speech/sentences';
 export type * from './speech/SpeechQueue';

@@ -1,0 +1,13 @@
+// The button that gets the camera's permission; null once it is given.
+import { useCore } from '../context/CoreContext';
+import { useObservable } from './useObservable';
+
+const LABELS = { unasked: 'Allow camera', denied: 'Open system settings' };
+
+export function useCameraButton() {
+  const { access } = useCore();
+  const permission = useObservable(access.permission);
+  return permission === 'granted'
+    ? null
+    : { label: LABELS[permission], onPress: () => access.obtain() };
+}

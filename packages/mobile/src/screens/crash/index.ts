@@ -1,0 +1,2 @@
+// What takes the screens' place when one of them throws.
+export { CrashBoundary } from './CrashBoundary';

@@ -1,0 +1,85 @@
+// The small controls that the active mode keeps beside Settings.
+import { languageName, type Mode } from '@forefeel/shared';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconBadge } from '../../components/IconBadge';
+import { BAR_MAX_SCALE, Pill } from '../../components/Pill';
+import { Toggle } from '../../components/Toggle';
+import { useCore } from '../../context/CoreContext';
+import { useCameraButton } from '../../hooks/useCameraButton';
+import { useField } from '../../hooks/useObservable';
+import { spacing } from '../../theme/theme';
+import type { ModeActions } from './useModeActions';
+
+interface ModeControlsProps {
+  mode: Mode;
+  actions: ModeActions;
+}
+
+export function ModeControls({ mode, actions }: ModeControlsProps) {
+  const { describe, readText } = useCore();
+  const cameraButton = useCameraButton();
+  const auto = useField(describe.view, 'auto');
+  const language = useField(readText.view, 'language');
+  const repeatButton = (onPress: () => void) => (
+    <Pill
+      label="Repeat"
+      icon="repeat"
+      iconOnly
+      onPress={onPress}
+      {...actions}
+    />
+  );
+
+  if (cameraButton) return <Pill maxScale={1} {...cameraButton} {...actions} />;
+  switch (mode) {
+    case 'walking':
+      return (
+        <View aria-hidden style={styles.brand}>
+          <IconBadge name="mark" tone="primary" size={36} />
+          <AppText variant="heading" maxScale={BAR_MAX_SCALE}>
+            Forefeel
+          </AppText>
+        </View>
+      );
+    case 'describe':
+      return (
+        <>
+          {repeatButton(() => describe.repeat())}
+          <Pill
+            role="switch"
+            label="Auto"
+            aria-checked={auto}
+            accessibilityHint="Describes each new view"
+            onPress={() => describe.setAuto(!auto)}
+            {...actions}
+          >
+            <Toggle on={auto} />
+          </Pill>
+        </>
+      );
+    case 'readText':
+      return (
+        <>
+          {repeatButton(() => readText.repeat())}
+          {language && (
+            <View accessible {...actions}>
+              <AppText variant="label" maxScale={BAR_MAX_SCALE}>
+                {languageName(language)}
+              </AppText>
+            </View>
+          )}
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.s,
+    marginLeft: spacing.xs,
+  },
+});

@@ -1,0 +1,2 @@
+// Home: the three modes over the camera's picture.
+export { HomeScreen } from './HomeScreen';

@@ -1,0 +1,3 @@
+// Settings, and the Sound Test that it opens.
+export { SettingsScreen } from './SettingsScreen';
+export { SoundTestScreen } from './SoundTestScreen';

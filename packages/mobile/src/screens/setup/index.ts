@@ -1,0 +1,2 @@
+// Setup: the spoken pages of the first launch.
+export { SetupScreen } from './SetupScreen';
