@@ -1,0 +1,19 @@
+// Shots from a playing video, for the webcam and for video files.
+import { pictureOf, plainShot, within } from './pixels';
+import type { Shot } from './source';
+
+const LONGEST_SIDE = 1280;
+
+/** Resolves once the first frame is there. */
+export async function playVideo(
+  from: { src: string } | { srcObject: MediaStream },
+): Promise<HTMLVideoElement> {
+  const video = document.createElement('video');
+  await Object.assign(video, { muted: true, loop: true }, from).play();
+  return video;
+}
+
+export function shootVideo(video: HTMLVideoElement): Shot {
+  const size = { width: video.videoWidth, height: video.videoHeight };
+  return plainShot(pictureOf(video, within(size, LONGEST_SIDE)));
+}

@@ -1,0 +1,24 @@
+// Serves the dev host: the phone's own App, on react-native-web.
+import { defineConfig } from 'vite';
+
+import { serveTesseract } from './text/serveTesseract';
+
+// React Native's libraries keep their browser code in .web files.
+const extensions = ['.mjs', '.js', '.ts', '.tsx'];
+const resolve = {
+  extensions: [...extensions.map(end => `.web${end}`), ...extensions, '.json'],
+};
+
+export default defineConfig(({ mode }) => ({
+  plugins: [serveTesseract()],
+  define: { __DEV__: mode === 'development', global: 'globalThis' },
+  resolve: {
+    ...resolve,
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+  },
+  optimizeDeps: {
+    // Found late, a worker's libraries would reload the page in mid-walk.
+    entries: ['index.html', '**/*.worker.ts'],
+    rolldownOptions: { resolve },
+  },
+}));
