@@ -91,6 +91,10 @@ async function startDay(firstUse) {
     const call = service[name];
     service[name] = (text, ...rest) => {
       told.attempts.push(text);
+      // Getting the permission back starts Walking anew.
+      if (told.warned && text === MODE_NAMES.walking) {
+        world.sinceMs = clock.now();
+      }
       if ([CANT_SEE, CAMERA_ACCESS_NEEDED].includes(text)) told.warned = true;
       if ([SEEING_AGAIN, MODE_NAMES.walking].includes(text))
         told.warned = false;
