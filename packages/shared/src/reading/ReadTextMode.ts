@@ -1,30 +1,36 @@
-// The Read Text mode.
+// The Read Text mode. All that it has read is forgotten when it is left.
 import { Store } from '../helpers/Store';
-import type { ModeParts, ModeRunner } from '../modes/ModeRunner';
+import type { ModeParts, ModeRunner, ModeVisit } from '../modes/ModeRunner';
+import { ReadingSession } from './ReadingSession';
+import type { ReadTextView } from './readTextView';
 
-export interface ReadTextView {
-  status: 'looking' | 'reading' | 'paused' | 'failed';
-  text: string | null;
-  language: string | null;
-}
+const NOTHING_READ: ReadTextView = {
+  status: 'looking',
+  text: null,
+  language: null,
+};
 
 export class ReadTextMode implements ModeRunner {
-  readonly view = new Store<ReadTextView>({
-    status: 'looking',
-    text: null,
-    language: null,
-  });
+  readonly view = new Store(NOTHING_READ);
+  private session: ReadingSession | null = null;
 
-  constructor(readonly parts: ModeParts) {}
+  constructor(private readonly parts: ModeParts) {}
 
-  start(): () => void {
-    return () =>
-      this.view.patch({
-        status: this.view.get().status === 'paused' ? 'looking' : 'paused',
-      });
+  start(visit: ModeVisit): ReturnType<ModeRunner['start']> {
+    visit.scope.onClose(() => {
+      this.session = null;
+      this.view.set(NOTHING_READ);
+    });
+    const session = new ReadingSession(this.parts, visit, this.view);
+    this.session = session;
+    void session.run();
+    return ({ skippedTutorial }) => {
+      if (!skippedTutorial) session.togglePause();
+    };
   }
 
+  /** Reads what is in view now, whether or not it has been read. */
   repeat(): void {
-    this.view.patch({ status: 'looking' });
+    this.session?.repeat();
   }
 }

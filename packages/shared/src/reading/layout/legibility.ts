@@ -1,0 +1,62 @@
+// Tells text from the gibberish that engines find in railings, leaves and print
+// that is the wrong way up.
+import type { TextLine } from '../../services';
+import {
+  countMatched,
+  DIGIT,
+  HANGUL,
+  LETTER,
+  SYMBOL,
+  UNSPACED,
+} from '../text/characters';
+
+const MIN_CHARACTERS = 2;
+// Apple Vision gives 0.3, 0.5 or 1, so this passes all but its lowest.
+const MIN_CONFIDENCE = 0.4;
+const MAX_STRAY_SHARE = 0.34;
+const WELL_READ = { characters: 4, share: 0.6, confidence: 0.8 };
+
+const MEANINGFUL = `${LETTER}${DIGIT}${UNSPACED}`;
+const ENOUGH_CHARACTERS = new RegExp(
+  `(?:[${MEANINGFUL}${SYMBOL}][^${MEANINGFUL}${SYMBOL}]*){${MIN_CHARACTERS}}`,
+);
+const STRAY = /[|\\_~^`=*{}[\]<>]+/g;
+// Upright strokes alone, or one small letter over and over.
+const PATTERN = /^[il|\s]+$|^[Il|\s]{4,}$|^([a-z])(?:\s|\1)+$/;
+const WORD_LIKE = new RegExp(
+  `[${UNSPACED}${HANGUL}]{2,}|[${LETTER}]{3,}|[${DIGIT}][${DIGIT}.,:]{2,}`,
+  'g',
+);
+
+/** Judges a whole block: a doubtful line inside a good one may be the "not". */
+export function isLegible(text: string, confidence: number): boolean {
+  return (
+    confidence >= MIN_CONFIDENCE &&
+    ENOUGH_CHARACTERS.test(text) &&
+    countMatched(text, STRAY) <= MAX_STRAY_SHARE * text.length &&
+    !PATTERN.test(text)
+  );
+}
+
+export interface Quality {
+  /** Characters in likely words, each weighted by its line's confidence. */
+  score: number;
+  /** Good enough that no other turn or script is worth trying. */
+  wellRead: boolean;
+}
+
+export function qualityOf(lines: readonly TextLine[]): Quality {
+  let [score, inWords, characters] = [0, 0, 0];
+  for (const { text, confidence } of lines) {
+    const count =
+      confidence >= MIN_CONFIDENCE ? countMatched(text, WORD_LIKE) : 0;
+    score += count * confidence;
+    inWords += count;
+    characters += text.length >= MIN_CHARACTERS ? text.length : 0;
+  }
+  const wellRead =
+    inWords >= WELL_READ.characters &&
+    inWords >= WELL_READ.share * characters &&
+    score >= WELL_READ.confidence * inWords;
+  return { score, wellRead };
+}

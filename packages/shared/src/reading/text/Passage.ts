@@ -1,0 +1,45 @@
+// A block's text, with the forms of it that comparisons need.
+import { DIGIT, LETTER, SYMBOL, UNSPACED } from './characters';
+
+// A number keeps its sign and points, so ".5", "2.5" and "25" all differ, and
+// parts from its unit, so "5mg" is "5 mg".
+const NUMBER = `[-\u2212.,]?[${DIGIT}]+(?:[.,:/\u00b7\u066b][${DIGIT}]+)*`;
+const SPACED_WORD = `[${LETTER}][${LETTER}${DIGIT}]*(?:['\u2019][${LETTER}]+)?`;
+const JAPANESE_NEGATION = 'ない|ません';
+const WORD = new RegExp(
+  `${SPACED_WORD}|${NUMBER}|${JAPANESE_NEGATION}|[${UNSPACED}${SYMBOL}]`,
+  'g',
+);
+
+export class Passage {
+  /** In lower case, with white space collapsed and one kind of apostrophe. */
+  readonly normalized: string;
+  private cachedWords: string[] | null = null;
+
+  /** `text` is as it was recognised, with a line break between rows. */
+  constructor(readonly text: string) {
+    this.normalized = text
+      .toLowerCase()
+      .replace(/\s{2,}|[^\S ]/g, ' ')
+      .replace(/\u2019/g, "'")
+      .trim();
+  }
+
+  /** In lower case, without punctuation. */
+  get words(): string[] {
+    return (this.cachedWords ??= this.normalized.match(WORD) ?? []);
+  }
+
+  get rows(): Passage[] {
+    return this.text.split('\n').map(row => new Passage(row));
+  }
+
+  /** For each word, its share of the original text, up to the next word. */
+  spellings(): string[] {
+    const text = `${this.text} `;
+    const starts = [...text.matchAll(WORD)].map(match => match.index);
+    return starts.map((start, index) =>
+      text.slice(index === 0 ? 0 : start, starts[index + 1]),
+    );
+  }
+}
