@@ -17,6 +17,11 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['**/*.test.{ts,tsx}'],
+  // eld exports itself only to `import`, and Jest loads everything by `require`.
+  moduleNameMapper: {
+    '^eld/extrasmall$':
+      '<rootDir>/../../node_modules/eld/src/entries/static.extrasmall.js',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   transformIgnorePatterns: [

@@ -8,7 +8,7 @@ const circle = (x: number, y: number, r: number) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 
 const PATHS = {
-  walking: `${circle(13.4, 3.8, 1.6)}M12.4 8.2l-1.3 6 3.5 3 .9 4.6M10.2 17.6l-2.9 4.2M12.4 8.2l-4.2 2-1 3.3M12.4 8.2l2.3 3.4 3.3 1.1`,
+  walking: `${circle(13.4, 3.8, 1.1)}M12.4 8.2l-1.3 6 3.5 3 .9 4.6M10.2 17.6l-2.9 4.2M12.4 8.2l-4.2 2-1 3.3M12.4 8.2l2.3 3.4 3.3 1.1`,
   describe: `M2 12c2.3-4.6 5.7-7 10-7s7.7 2.4 10 7c-2.3 4.6-5.7 7-10 7s-7.7-2.4-10-7z${circle(12, 12, 3)}`,
   readText:
     'M3 7.5V6a3 3 0 0 1 3-3h1.5M16.5 3H18a3 3 0 0 1 3 3v1.5M21 16.5V18a3 3 0 0 1-3 3h-1.5M7.5 21H6a3 3 0 0 1-3-3v-1.5M8 8.5h8M8 12h8M8 15.5h4.5',
@@ -17,6 +17,7 @@ const PATHS = {
   back: 'M15 5l-7 7 7 7',
   forward: 'M9 5l7 7-7 7',
   more: 'M5 9l7 7 7-7',
+  less: 'M5 15l7-7 7 7',
   plus: 'M12 5v14M5 12h14',
   minus: 'M5 12h14',
   check: 'M5 12.5l4.5 4.5L19 7.5',
@@ -31,7 +32,6 @@ const PATHS = {
   left: 'M20 12H4M10 6l-6 6 6 6',
   centre: 'M12 20V4M6 10l6-6 6 6',
   right: 'M4 12h16M14 6l6 6-6 6',
-  mark: `${circle(12, 19, 1)}M8.5 15.5a5 5 0 0 1 7 0M5.3 12.3a9.5 9.5 0 0 1 13.4 0M2.1 9.1a14 14 0 0 1 19.8 0`,
 };
 
 export type IconName = keyof typeof PATHS;

@@ -1,28 +1,21 @@
-// A parking sensor's fan: one more arc thickens, from the outside in, with each
-// level nearer.
-import {
-  ALERT_LEVELS,
-  SOUNDING_LEVELS,
-  type AlertLevel,
-} from '@forefeel/shared';
+// The path ahead, as five stripes in perspective. One more fills, from the far
+// end, with each level nearer. Full, it is the app's mark.
+import { ALERT_LEVELS, type AlertLevel } from '@forefeel/shared';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
-const BOX = { width: 120, height: 100 };
-const USER = { x: 60, y: 93 };
-const OUTER_RADIUS = 87;
-const ARC_SPACING = 16.5;
-const HALF_ANGLE_RAD = 0.67;
+const BOX = { width: 114, height: 104 };
+const STRIPES = [
+  'M40 1h34q2.2 0 3 2l1.6 4.2q.9 2.8-2 2.8H37.4q-2.9 0-2-2.8L37 3q.8-2 3-2z',
+  'M34.8 15h44.4q2.2 0 3 2l2.7 7.2q.9 2.8-2 2.8H31.1q-2.9 0-2-2.8l2.7-7.2q.8-2 3-2z',
+  'M28.1 33h57.8q2.2 0 3 2l3.8 10.2q.9 2.8-2 2.8H23.3q-2.9 0-2-2.8L25.1 35q.8-2 3-2z',
+  'M20 55h74q2.2 0 3 2l4.9 13.2q.9 2.8-2 2.8H14.1q-2.9 0-2-2.8L17 57q.8-2 3-2z',
+  'M10.4 81h93.2q2.2 0 3 2l6 16.2q.9 2.8-2 2.8H3.4q-2.9 0-2-2.8l6-16.2q.8-2 3-2z',
+];
+const UNREACHED_OPACITY = 0.22;
 
 export const METER_ASPECT = BOX.width / BOX.height;
-
-const ARCS = SOUNDING_LEVELS.map((_, index) => {
-  const r = OUTER_RADIUS - index * ARC_SPACING;
-  const halfWidth = r * Math.sin(HALF_ANGLE_RAD);
-  const y = USER.y - r * Math.cos(HALF_ANGLE_RAD);
-  return `M${USER.x - halfWidth} ${y}A${r} ${r} 0 0 1 ${USER.x + halfWidth} ${y}`;
-});
 
 interface LevelMeterProps {
   level: AlertLevel;
@@ -44,18 +37,14 @@ export const LevelMeter = memo(function LevelMeter({
       style={styles.meter}
       aria-hidden
     >
-      {ARCS.map((arc, index) => (
+      {STRIPES.map((stripe, index) => (
         <Path
-          key={arc}
-          d={arc}
-          fill="none"
-          stroke={color}
-          strokeLinecap="round"
-          strokeWidth={index < reached ? 10.5 : 2.5}
-          strokeOpacity={index < reached ? 1 : 0.6}
+          key={stripe}
+          d={stripe}
+          fill={color}
+          fillOpacity={index < reached ? 1 : UNREACHED_OPACITY}
         />
       ))}
-      <Circle cx={USER.x} cy={USER.y} r={6.5} fill={color} />
     </Svg>
   );
 });

@@ -14,6 +14,7 @@ export const BAR_MAX_SCALE = 1.5;
 interface PillProps extends AccessibilityProps {
   label: string;
   onPress: () => void;
+  tone?: 'tinted' | 'primary';
   icon?: IconName;
   /** Leaves the label to the screen reader. */
   iconOnly?: boolean;
@@ -24,27 +25,29 @@ interface PillProps extends AccessibilityProps {
 
 export function Pill({
   label,
+  tone = 'tinted',
   icon,
   iconOnly = false,
   maxScale = BAR_MAX_SCALE,
   children,
   ...touchableProps
 }: PillProps) {
-  const { colors, tones } = useTheme();
+  const surface = useTheme().tones[tone];
   return (
     <Touchable
-      tone={tones.plain}
+      tone={surface}
       aria-label={label}
-      style={[
-        styles.pill,
-        !iconOnly && styles.labelled,
-        { borderColor: colors.hairline },
-      ]}
+      style={[styles.pill, !iconOnly && styles.labelled]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} color={colors.accent} size={24} />}
+      {icon && <Icon name={icon} color={surface.ink} size={24} />}
       {!iconOnly && (
-        <AppText variant="label" maxScale={maxScale} style={styles.label}>
+        <AppText
+          variant="label"
+          color={surface.ink}
+          maxScale={maxScale}
+          style={styles.label}
+        >
           {label}
         </AppText>
       )}
@@ -59,8 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    borderWidth: 1,
   },
-  labelled: { paddingHorizontal: spacing.s },
-  label: { paddingLeft: spacing.xs, paddingRight: spacing.s },
+  labelled: { gap: 2, paddingHorizontal: spacing.m },
+  label: { paddingHorizontal: spacing.xs },
 });

@@ -50,7 +50,7 @@ export function RowContent({
           </View>
         )}
         <View>{words}</View>
-        {!leading && trailing}
+        {!leading && trailing && <View style={styles.end}>{trailing}</View>}
       </View>
     );
   }
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   stack: { gap: spacing.s, padding: spacing.l },
+  end: { alignSelf: 'flex-end' },
   ends: {
     flexDirection: 'row',
     alignItems: 'center',

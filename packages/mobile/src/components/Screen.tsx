@@ -30,22 +30,29 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   const titleRef = useRef<View>(null);
   useArrivalFocus(useCallback(() => titleRef.current, []));
+  const hairline = { borderColor: colors.hairline };
   return (
     <View
       collapsable={false}
       onAccessibilityEscape={onBack}
-      style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}
+      style={[styles.screen, { paddingTop: top }]}
     >
-      <View style={styles.bar}>
+      <View style={[styles.bar, hairline]}>
         {onBack && <Pill label="Back" icon="back" onPress={onBack} />}
         <View style={styles.corner}>{corner}</View>
       </View>
-      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+      <ScrollView
+        persistentScrollbar
+        contentContainerStyle={[
+          styles.content,
+          !footer && { paddingBottom: spacing.l + bottom },
+        ]}
+      >
         <Title ref={titleRef}>{title}</Title>
         {children}
       </ScrollView>
       {footer && (
-        <View style={[styles.footer, { borderColor: colors.hairline }]}>
+        <View style={[styles.footer, hairline, { marginBottom: bottom }]}>
           {footer}
         </View>
       )}
@@ -56,18 +63,17 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   bar: {
-    height: sizes.target,
+    height: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: spacing.l,
-    marginVertical: spacing.s,
+    paddingHorizontal: spacing.l,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   corner: { marginLeft: 'auto' },
   content: {
     flexGrow: 1,
     gap: spacing.l,
     padding: spacing.l,
-    paddingTop: spacing.xs,
   },
   footer: {
     paddingHorizontal: spacing.l,

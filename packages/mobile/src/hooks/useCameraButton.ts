@@ -2,7 +2,7 @@
 import { useCore } from '../context/CoreContext';
 import { useObservable } from './useObservable';
 
-const LABELS = { unasked: 'Allow camera', denied: 'Open system settings' };
+const LABELS = { unasked: 'Allow camera', denied: 'System settings' };
 
 export function useCameraButton() {
   const { access } = useCore();

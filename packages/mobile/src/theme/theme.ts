@@ -49,7 +49,7 @@ const light = {
     accent: '#0A3FB5',
     hairline: '#C3CAD6',
     /** Laid over the camera picture. */
-    dimmer: '#0B0E1438',
+    dimmer: '#0B1B3D66',
   },
   tones: {
     plain: {
@@ -71,7 +71,7 @@ const light = {
       outline: '#0A3FB5',
     },
     glass: {
-      fill: '#FFFFFFC2',
+      fill: '#FFFFFFD1',
       pressed: '#D3E0FAEB',
       ink: '#0B0E14',
       outline: '#FFFFFF99',
@@ -97,7 +97,7 @@ const dark: Palette = {
     mutedText: '#CBD2DF',
     accent: '#A8CBFF',
     hairline: '#414A5C',
-    dimmer: '#0B0E1466',
+    dimmer: '#0B0E149E',
   },
   tones: {
     plain: {
@@ -119,7 +119,7 @@ const dark: Palette = {
       outline: '#A8CBFF',
     },
     glass: {
-      fill: '#10141CB3',
+      fill: '#1A1F2A99',
       pressed: '#2A3345EB',
       ink: '#FFFFFF',
       outline: '#FFFFFF29',

@@ -24,13 +24,13 @@ export const SETUP_WORDS = {
   cameraReason: 'Forefeel uses the camera to see ahead.',
   privacy: 'Nothing is recorded or sent.',
   cameraAllowed: 'Camera allowed',
-  cameraRefused: `${CAMERA_ACCESS_NEEDED}. No mode works without it. Allow it in system settings, now or after Setup.`,
+  cameraRefused: `${CAMERA_ACCESS_NEEDED}. No mode works without it. Allow it in System settings, now or after Setup.`,
   next: 'Next is at the bottom of the screen.',
   swipe: 'Tap a mode, or swipe in any direction to change it.',
   swipeWithScreenReader:
     'Double-tap a mode, or use the Next mode action to change it.',
   levels:
-    'Ticks get faster as you get nearer. Choose Play all to hear and feel each level.',
+    'Ticks get faster as you get nearer. Choose Play all to try each level.',
   finish: 'Finish is at the bottom of the screen.',
 };
 

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Title } from '../../components/Title';
 import { useCore } from '../../context/CoreContext';
+import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../theme/theme';
 
 interface CrashScreenProps {
@@ -17,6 +18,7 @@ interface CrashScreenProps {
 export function CrashScreen({ onRestart }: CrashScreenProps) {
   const core = useCore();
   const { top, bottom } = useSafeAreaInsets();
+  const { colors } = useTheme();
   const button = useRef<View>(null);
 
   useEffect(() => {
@@ -37,7 +39,7 @@ export function CrashScreen({ onRestart }: CrashScreenProps) {
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
       <ScrollView
         persistentScrollbar
-        style={styles.scroller}
+        style={[styles.scroller, { borderColor: colors.hairline }]}
         contentContainerStyle={styles.words}
       >
         <Title>{CRASH_WORDS.title}</Title>
@@ -56,7 +58,7 @@ export function CrashScreen({ onRestart }: CrashScreenProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  scroller: { flexGrow: 0 },
+  scroller: { flexGrow: 0, borderBottomWidth: StyleSheet.hairlineWidth },
   words: { gap: spacing.l, padding: spacing.l, paddingTop: spacing.xxl },
   restart: { flexGrow: 1, minHeight: '30%', margin: spacing.l },
 });

@@ -9,7 +9,7 @@ import { useCore } from '../../context/CoreContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
 import { spacing } from '../../theme/theme';
-import { FITTED_LEADING, FittedLine } from './FittedLine';
+import { FITTED_LEADING, FittedLine, sizeToFit } from './FittedLine';
 import {
   describeReadout,
   NO_CAMERA,
@@ -20,10 +20,14 @@ import {
 import { roomIn, Tile, TILE_GAP, type ModeTileProps } from './Tile';
 
 const SMALL_LINE_PT = 26;
+/** A headline in words. A distance takes all the room there is. */
+const WORDS_PT = 54;
 /** Of the room's height, the most that the name or the caption may take. */
-const SMALL_LINE_SHARE = 0.28;
+const SMALL_LINE_SHARE = 0.26;
+/** Of the headline's size, so that a long headline still leads. */
+const CAPTION_SHARE = 0.85;
 /** Of the room's width. */
-const METER_SHARE = { normal: 0.36, largeText: 0.26 };
+const METER_SHARE = { normal: 0.35, largeText: 0.3 };
 
 function useReadout(mode: Mode): Readout {
   const { access, walking, describe, readText } = useCore();
@@ -46,6 +50,12 @@ export function ActiveTile({ mode, size, pressed }: ModeTileProps) {
   const width = meter ? room.width - meterWidth - TILE_GAP : room.width;
   const linesPt = room.height / FITTED_LEADING;
   const smallPt = Math.min(SMALL_LINE_PT * scale, linesPt * SMALL_LINE_SHARE);
+  const headlinePt = Math.min(
+    meter ? Infinity : WORDS_PT * scale,
+    linesPt - 2 * smallPt,
+    sizeToFit(headline, width),
+  );
+  const captionPt = Math.min(smallPt, headlinePt * CAPTION_SHARE);
   const line = { width, color };
   return (
     <Tile tone={tones[tone]} size={size} pressed={pressed}>
@@ -61,10 +71,10 @@ export function ActiveTile({ mode, size, pressed }: ModeTileProps) {
             <Icon name={icon} color={color} size={smallPt * FITTED_LEADING} />
           )}
         </View>
-        <FittedLine fontSize={linesPt - 2 * smallPt} {...line}>
+        <FittedLine fontSize={headlinePt} {...line}>
           {headline}
         </FittedLine>
-        <FittedLine fontSize={smallPt} {...line}>
+        <FittedLine fontSize={captionPt} {...line}>
           {caption}
         </FittedLine>
       </View>

@@ -1,25 +1,22 @@
 // One line in a box that cannot grow: as large as is asked for, or as fits.
 import { Text } from 'react-native';
 
-import { fonts } from '../../theme/theme';
+import { fonts, LEADING } from '../../theme/theme';
 
-export const FITTED_LEADING = 1.2;
+/** The height that a line takes. Its own box is taller, so no letter is clipped. */
+export const FITTED_LEADING = 1.08;
 
 // Generous widths for the bold face, in ems. Sizing by them needs no second
 // layout for each new distance, and keeps the size steady as digits change.
-const SLIM = /[ .,'fijlrt]/g;
-const WIDE = /[mwMW…]/g;
-const EMS = { slim: 0.36, usual: 0.62, wide: 0.9 };
-
-function widthEm(text: string): number {
-  const slim = text.match(SLIM)?.length ?? 0;
-  const wide = text.match(WIDE)?.length ?? 0;
-  const usual = text.length - slim - wide;
-  return slim * EMS.slim + usual * EMS.usual + wide * EMS.wide;
+function widthEm(character: string): number {
+  if (/[mwMW…]/.test(character)) return 0.92;
+  if (/[ .,'ijl]/.test(character)) return 0.32;
+  if (/[frt]/.test(character)) return 0.4;
+  return /[a-z]/.test(character) ? 0.59 : 0.68;
 }
 
 export function sizeToFit(text: string, width: number): number {
-  return width / widthEm(text);
+  return width / [...text].reduce((ems, each) => ems + widthEm(each), 0);
 }
 
 interface FittedLineProps {
@@ -47,7 +44,8 @@ export function FittedLine({
         color,
         fontFamily: fonts[weight],
         fontSize: fitted,
-        lineHeight: fitted * FITTED_LEADING,
+        lineHeight: fitted * LEADING,
+        marginVertical: (fitted * (FITTED_LEADING - LEADING)) / 2,
       }}
     >
       {children}

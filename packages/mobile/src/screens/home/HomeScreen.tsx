@@ -22,7 +22,7 @@ import { useModeSwipe } from './useModeSwipe';
 export function HomeScreen() {
   const { access, modes, services } = useCore();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.xs);
   const activeMode = useObservable(modes.mode);
   const cameraAllowed = useObservable(access.permission) === 'granted';
   const { swipe, press } = useModeSwipe();
@@ -46,7 +46,7 @@ export function HomeScreen() {
   return (
     <View
       onLayout={event => setScreen(event.nativeEvent.layout)}
-      style={[styles.screen, { paddingBottom: Math.max(bottom, spacing.xs) }]}
+      style={[styles.screen, { paddingBottom }]}
     >
       {cameraAllowed && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -59,7 +59,11 @@ export function HomeScreen() {
           />
         </View>
       )}
-      <TopStrip mode={activeMode} actions={actions} />
+      <TopStrip
+        mode={activeMode}
+        actions={actions}
+        buttonsHeight={MODES.length * buttonSize.height + paddingBottom}
+      />
       <GestureDetector gesture={swipe}>
         <View collapsable={false}>
           {MODES.map(mode => (
@@ -80,5 +84,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, justifyContent: 'flex-end' },
 });

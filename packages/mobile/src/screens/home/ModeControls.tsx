@@ -1,16 +1,20 @@
 // The small controls that the active mode keeps beside Settings.
 import { languageName, type Mode } from '@forefeel/shared';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
-import { IconBadge } from '../../components/IconBadge';
+import { LevelMeter } from '../../components/LevelMeter';
 import { BAR_MAX_SCALE, Pill } from '../../components/Pill';
 import { Toggle } from '../../components/Toggle';
 import { useCore } from '../../context/CoreContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useCameraButton } from '../../hooks/useCameraButton';
 import { useField } from '../../hooks/useObservable';
 import { spacing } from '../../theme/theme';
 import type { ModeActions } from './useModeActions';
+
+const ROOM_FOR_LABELS_PT = 375;
 
 interface ModeControlsProps {
   mode: Mode;
@@ -19,6 +23,8 @@ interface ModeControlsProps {
 
 export function ModeControls({ mode, actions }: ModeControlsProps) {
   const { describe, readText } = useCore();
+  const { colors, largeText } = useTheme();
+  const { width } = useSafeAreaFrame();
   const cameraButton = useCameraButton();
   const auto = useField(describe.view, 'auto');
   const language = useField(readText.view, 'language');
@@ -26,18 +32,21 @@ export function ModeControls({ mode, actions }: ModeControlsProps) {
     <Pill
       label="Repeat"
       icon="repeat"
-      iconOnly
+      iconOnly={largeText || width < ROOM_FOR_LABELS_PT}
       onPress={onPress}
       {...actions}
     />
   );
 
-  if (cameraButton) return <Pill maxScale={1} {...cameraButton} {...actions} />;
+  if (cameraButton)
+    return (
+      <Pill tone="primary" maxScale={1.2} {...cameraButton} {...actions} />
+    );
   switch (mode) {
     case 'walking':
       return (
         <View aria-hidden style={styles.brand}>
-          <IconBadge name="mark" tone="primary" size={36} />
+          <LevelMeter level="alarm" color={colors.accent} height={28} />
           <AppText variant="heading" maxScale={BAR_MAX_SCALE}>
             Forefeel
           </AppText>

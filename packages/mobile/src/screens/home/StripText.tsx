@@ -1,12 +1,14 @@
-// The strip's text. It scrolls, shows when there is more, and can be focused,
-// which is how it reaches a braille display.
+// The strip's text. It scrolls, and can be focused, which is how it reaches a
+// braille display. Text that does not fit can be opened over the whole screen.
+import { clamp } from '@forefeel/shared';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
-import { LEADING, spacing, typography } from '../../theme/theme';
+import { LEADING, radius, sizes, spacing, typography } from '../../theme/theme';
 import type { ModeActions } from './useModeActions';
 
 const LINE_PT = typography.body.fontSize * LEADING;
@@ -15,67 +17,86 @@ interface StripTextProps {
   text: string;
   language?: string;
   actions: ModeActions;
+  expanded: boolean;
+  onExpand: (expanded: boolean) => void;
 }
 
-export function StripText({ text, language, actions }: StripTextProps) {
-  const { scale, tones } = useTheme();
+export function StripText({
+  text,
+  language,
+  actions,
+  expanded,
+  onExpand,
+}: StripTextProps) {
+  const { colors, scale, tones } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const [roomPt, setRoomPt] = useState(LINE_PT);
   const [textPt, setTextPt] = useState(0);
-  const [scrolledPt, setScrolledPt] = useState(0);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [text]);
 
-  // Only whole lines are in view, and at least one.
-  const maxScale = Math.min(typography.body.maxScale, roomPt / LINE_PT);
-  const linePt = LINE_PT * Math.min(scale, Math.max(1, maxScale));
-  const viewPt = Math.max(1, Math.floor(roomPt / linePt)) * linePt;
-  const hasMore = textPt - scrolledPt - viewPt > linePt / 2;
+  // Only whole lines are in view, and text stops growing when two fill the room.
+  const maxScale = clamp(roomPt / (2 * LINE_PT), 1, typography.body.maxScale);
+  const linePt = LINE_PT * Math.min(scale, maxScale);
+  const viewPt = Math.max(1, Math.floor((roomPt + 1) / linePt)) * linePt;
+  const overflows = textPt - viewPt > linePt / 2;
 
   return (
     <View
-      style={styles.room}
+      style={[styles.room, expanded && styles.expandedRoom]}
       onLayout={event => setRoomPt(event.nativeEvent.layout.height)}
     >
       <ScrollView
         ref={scroller}
-        style={[styles.scroller, { maxHeight: viewPt }]}
-        snapToInterval={linePt}
-        scrollEventThrottle={50}
-        showsVerticalScrollIndicator={false}
+        style={!expanded && { maxHeight: viewPt }}
+        contentContainerStyle={styles.grow}
         onContentSizeChange={(_, height) => setTextPt(height)}
-        onScroll={event => setScrolledPt(event.nativeEvent.contentOffset.y)}
       >
-        <View
-          accessible
-          tabIndex={0}
+        <Pressable
+          accessibilityRole="text"
           accessibilityLanguage={language}
-          style={styles.text}
+          onPress={() => onExpand(false)}
+          style={styles.grow}
           {...actions}
         >
-          <AppText color={tones.glass.ink} maxScale={maxScale}>
-            {text}
-          </AppText>
-        </View>
+          <AppText maxScale={maxScale}>{text}</AppText>
+        </Pressable>
       </ScrollView>
-      {hasMore && (
-        <View style={styles.more}>
-          <Icon name="more" color={tones.glass.ink} size={spacing.xl} />
-        </View>
+      {(overflows || expanded) && (
+        <Touchable
+          tone={tones.plain}
+          aria-label="Show all text"
+          aria-expanded={expanded}
+          onPress={() => onExpand(!expanded)}
+          hitSlop={spacing.s}
+          style={[
+            styles.expander,
+            { minHeight: Math.min(roomPt, sizes.target) },
+          ]}
+          {...actions}
+        >
+          <Icon name={expanded ? 'less' : 'more'} color={colors.accent} />
+        </Touchable>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, justifyContent: 'center' },
-  scroller: { flexGrow: 0 },
-  text: { paddingLeft: spacing.l, paddingRight: spacing.xxl },
-  more: {
-    position: 'absolute',
-    right: spacing.s,
-    bottom: spacing.xs,
-    pointerEvents: 'none',
+  room: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.l,
+    paddingRight: spacing.m,
+  },
+  expandedRoom: { alignItems: 'stretch', marginTop: spacing.l },
+  grow: { flexGrow: 1 },
+  expander: {
+    maxHeight: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
   },
 });

@@ -11,25 +11,31 @@ import type { ScreenProps } from '../../navigation/types';
 import { radius, spacing } from '../../theme/theme';
 import { ModeControls } from './ModeControls';
 import { StripText } from './StripText';
+import { useExpandedText } from './useExpandedText';
 import type { ModeActions } from './useModeActions';
 import { useStripText } from './useStripText';
 
 interface TopStripProps {
   mode: Mode;
   actions: ModeActions;
+  /** From the top of the first button to the bottom of the screen. */
+  buttonsHeight: number;
 }
 
-export function TopStrip({ mode, actions }: TopStripProps) {
+export function TopStrip({ mode, actions, buttonsHeight }: TopStripProps) {
   const navigation = useNavigation<ScreenProps<'Home'>['navigation']>();
-  const { tones } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
   const { text, language } = useStripText(mode);
+  const [expanded, setExpanded] = useExpandedText();
   const surface = {
     paddingTop: Math.max(top, spacing.s),
-    backgroundColor: tones.glass.fill,
+    paddingBottom: expanded ? bottom : spacing.xs,
+    bottom: expanded ? 0 : buttonsHeight,
+    backgroundColor: colors.card,
   };
   return (
-    <View style={[styles.strip, surface]}>
+    <View style={[styles.strip, !expanded && styles.rounded, surface]}>
       <View style={styles.bar}>
         <View style={styles.controls}>
           <ModeControls mode={mode} actions={actions} />
@@ -42,15 +48,26 @@ export function TopStrip({ mode, actions }: TopStripProps) {
           {...actions}
         />
       </View>
-      <StripText text={text} language={language} actions={actions} />
+      <StripText
+        text={text}
+        language={language}
+        actions={actions}
+        expanded={expanded}
+        onExpand={setExpanded}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flex: 1,
-    marginBottom: spacing.xs,
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+  },
+  rounded: {
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },

@@ -3,11 +3,12 @@ import {
   ALERTS_OFF,
   CAMERA_ACCESS_NEEDED,
   CANT_SEE,
-  howToChangeMode,
+  COULD_NOT_DESCRIBE,
   LEVEL_NAMES,
   type AlertLevel,
   type DescribeView,
   type ReadTextView,
+  type Thing,
   type WalkingView,
 } from '@forefeel/shared';
 
@@ -32,35 +33,52 @@ const fault = (headline: string, caption: string): Readout => ({
 export const NO_CAMERA = fault('No camera', CAMERA_ACCESS_NEEDED);
 
 export function walkingReadout(view: WalkingView): Readout {
-  const { sight, distanceM, level, label, maxRangeM, alertsOff } = view;
-  if (sight === 'blind') return fault(CANT_SEE, 'Not watching');
-  const calm = alertsOff ? 'warning' : 'primary';
-  const tone = level === 'alarm' ? 'danger' : calm;
+  const readout = distanceReadout(view);
+  return view.alertsOff && readout.tone === 'primary'
+    ? { ...readout, tone: 'warning', caption: 'Alerts are off' }
+    : readout;
+}
+
+function distanceReadout(view: WalkingView): Readout {
+  const { sight, distanceM, level, label, maxRangeM } = view;
+  if (sight === 'blind') return fault(CANT_SEE, 'Stop and check');
+  const face = {
+    tone: level === 'alarm' ? 'danger' : 'primary',
+    meter: level,
+  } as const;
   if (sight === 'starting') {
-    return { tone, meter: level, headline: '– –', caption: 'Starting' };
+    return { ...face, headline: '– –', caption: 'Starting' };
   }
   if (distanceM === null || level === 'none') {
     const headline = `${maxRangeM}+ m`;
-    return { tone, meter: 'none', headline, caption: 'Nothing detected' };
+    return { ...face, headline, caption: 'Nothing detected' };
   }
   return {
-    tone,
-    meter: level,
+    ...face,
     headline: `${distanceM.toFixed(1)} m`,
     caption: LEVEL_NAMES[level] + (label === 'person' ? ', person' : ''),
   };
 }
 
-export function describeReadout({ status, auto }: DescribeView): Readout {
-  if (status === 'failed') {
-    return fault("Couldn't describe", 'Tap to try again');
-  }
+const PLACES: Record<Thing['position'], string> = {
+  ahead: 'ahead',
+  middle: 'in the middle',
+  left: 'on the left',
+  right: 'on the right',
+};
+
+export function describeReadout(view: DescribeView): Readout {
+  const { status, auto, description } = view;
   const tone = 'primary';
+  if (status === 'failed') return fault(COULD_NOT_DESCRIBE, 'Tap to try again');
   if (status === 'working') {
     return { tone, headline: 'Looking…', caption: 'Hold still' };
   }
-  const caption = auto ? 'or turn to a new view' : 'what is ahead';
-  return { tone, headline: 'Tap to hear', caption };
+  const caption = auto ? 'Tap, or turn the phone' : 'Tap to describe';
+  const thing = description?.things[0];
+  if (!thing) return { tone, headline: 'Ready', caption };
+  const words = thing.words[0].toUpperCase() + thing.words.slice(1);
+  return { tone, headline: `${words} ${PLACES[thing.position]}`, caption };
 }
 
 export function readTextReadout({ status }: ReadTextView): Readout {
@@ -90,12 +108,12 @@ export function readTextReadout({ status }: ReadTextView): Readout {
 /** The strip's words, for when the mode has no text of its own to show. */
 export const ADVICE = {
   noCamera: 'Allow the camera, and this mode starts by itself.',
-  blind: 'Stop. Uncover the camera and point it ahead.',
+  blind: 'Uncover the camera and point it ahead.',
   alertsOff: `${ALERTS_OFF} Raise the volume, or Haptic strength in Settings.`,
   walking: (screenReaderOn: boolean) =>
     screenReaderOn
-      ? `Double-tap Walking to hear the distance. ${howToChangeMode(true)}`
-      : 'Tap Walking to hear the distance. Swipe to change mode.',
+      ? 'Double-tap Walking to hear the distance.'
+      : 'Tap Walking to hear the distance.\nSwipe to change mode.',
   describe: 'Point the phone and tap Describe. Auto describes each new view.',
   readText: 'Point at a sign, a label or a page, and move slowly.',
   readTextFailed: 'If this lasts, change mode and come back.',

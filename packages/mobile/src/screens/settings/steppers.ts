@@ -52,7 +52,7 @@ export const STEPPERS = {
     ),
   },
   describeIntervalS: {
-    label: 'Describe auto-interval',
+    label: 'Auto describe interval',
     steps: stepsOf(
       SETTING_RANGES.describeIntervalS,
       seconds => `${seconds} seconds`,

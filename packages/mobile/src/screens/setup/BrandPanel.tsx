@@ -8,7 +8,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { radius, spacing } from '../../theme/theme';
 
 const MIN_HEIGHT = 140;
-const MARK_SHARE = 0.45;
+const MARK_SHARE = 0.4;
 
 export function BrandPanel() {
   const { fill, ink } = useTheme().tones.primary;
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.s,
+    gap: spacing.m,
     borderRadius: radius.tile,
   },
 });
