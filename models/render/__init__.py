@@ -1,0 +1,1 @@
+"""Seeded, procedural places rendered with true depth: training views and trial walks."""

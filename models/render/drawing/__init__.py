@@ -1,0 +1,1 @@
+"""Draws scenes with OpenGL, on any EGL driver and without a display."""

@@ -1,0 +1,1 @@
+"""Turns downloaded models, materials and panoramas into the renderer's compact pack."""

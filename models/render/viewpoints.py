@@ -1,0 +1,92 @@
+"""Chooses where a training view is taken from: mostly a carried phone, often close to something."""
+
+import math
+
+from render.camera import Camera, Lens
+from render.dice import Dice
+from render.scene import Scene, Subject
+
+# How often each kind of subject is chosen, and from how near and far.
+SUBJECTS = {
+    "person": (11.0, 0.45, 5.5),
+    "table": (3.0, 0.2, 2.8),
+    "furniture": (3.0, 0.35, 3.2),
+    "hazard": (3.5, 0.35, 3.5),
+    "sign": (0.8, 0.4, 3.2),
+    "stairs": (0.8, 0.3, 3.0),
+    "wall": (2.4, 0.27, 3.0),
+    "door": (1.4, 0.3, 3.2),
+    "doorway": (2.0, 0.2, 3.5),
+}
+WIDE_VIEW_SHARE = 0.33
+
+
+def _lens(dice: Dice, long_side: int) -> Lens:
+    short_side = 2 * round(long_side * dice.choice((3 / 4, 3 / 4, 9 / 16)) / 2)
+    fov_deg = dice.uniform(55, 83)
+    if dice.chance(0.55):
+        return Lens(short_side, long_side, fov_deg)
+    return Lens(long_side, short_side, fov_deg)
+
+
+def _carried_tilt_deg(dice: Dice) -> float:
+    return dice.triangular(-8, 40, 6) if dice.chance(0.95) else dice.uniform(30, 60)
+
+
+def _wide_view(scene: Scene) -> tuple[float, float, float]:
+    """x, z and heading: along the place's length, or across it from anywhere."""
+    dice, (x0, x1, z0, z1) = scene.dice, scene.walkable
+    z = dice.uniform(z0, z1)
+    if dice.chance(0.6):
+        return dice.within(0.3), z, dice.gauss(0, 6) + (180 if z > z0 + (z1 - z0) * 0.6 else 0)
+    x = dice.uniform(x0, x1)
+    to_middle_deg = math.degrees(math.atan2((x0 + x1) / 2 - x, (z0 + z1) / 2 - z))
+    return x, z, to_middle_deg + dice.gauss(0, 40)
+
+
+def _subjects_of_one_kind(scene: Scene) -> list[Subject]:
+    present = {subject.kind for subject in scene.subjects}
+    kind = scene.dice.weighted(
+        {kind: odds[0] for kind, odds in SUBJECTS.items() if kind in present}
+    )
+    return [subject for subject in scene.subjects if subject.kind == kind]
+
+
+def _view_of(subject: Subject, dice: Dice, height_m: float) -> tuple[float, float, float, float]:
+    """x, z, heading and tilt."""
+    _, nearest_m, farthest_m = SUBJECTS[subject.kind]
+    draw = dice.log_uniform if dice.chance(0.65) else dice.uniform
+    away_m = subject.radius_m + draw(nearest_m, farthest_m)
+    from_any_side = subject.kind in ("person", "hazard", "table") and dice.chance(0.6)
+    bearing_deg = dice.turn_deg() if from_any_side else subject.facing_deg + dice.gauss(0, 22)
+    x = subject.x + away_m * math.sin(math.radians(bearing_deg))
+    z = subject.z + away_m * math.cos(math.radians(bearing_deg))
+    tilt_deg = _carried_tilt_deg(dice)
+    if dice.chance(0.65 if subject.kind == "table" else 0.25):
+        aim_m = min(subject.height_m, 1.9) * (
+            1 if subject.kind == "table" else dice.uniform(0.4, 0.9)
+        )
+        tilt_deg = min(
+            62, max(-15, math.degrees(math.atan2(height_m - aim_m, away_m)) + dice.within(8))
+        )
+    return x, z, bearing_deg + 180 + dice.gauss(0, dice.choice((4, 14))), tilt_deg
+
+
+def choose_camera(scene: Scene, long_side: int) -> Camera | None:
+    """None if there seems to be nowhere to stand."""
+    dice = scene.dice
+    is_wide = not scene.subjects or dice.chance(WIDE_VIEW_SHARE)
+    height_m = dice.uniform(0.9, 1.6) if dice.chance(0.8) else dice.uniform(0.35, 1.9)
+    if scene.lighting.panorama_is_near:
+        # A panorama's ground is true to scale only from about its tripod's height.
+        is_wide, height_m = not scene.subjects, dice.uniform(1.15, 1.75)
+    subjects = [] if is_wide else _subjects_of_one_kind(scene)
+    for _ in range(40):
+        if is_wide:
+            x, z, heading_deg, tilt_deg = *_wide_view(scene), _carried_tilt_deg(dice)
+        else:
+            x, z, heading_deg, tilt_deg = _view_of(dice.choice(subjects), dice, height_m)
+        if scene.can_stand(x, z):
+            roll_deg = dice.gauss(0, dice.choice((1.5, 3, 7)))
+            return Camera(_lens(dice, long_side), (x, height_m, z), heading_deg, tilt_deg, roll_deg)
+    return None

@@ -1,0 +1,1 @@
+"""Trial walks through places made only of held-out assets, for `npm run trials`."""
