@@ -74,6 +74,7 @@ export function createCore(services: Services) {
     /** Loads the stored records and taps hello. Always resolves. */
     async launch(): Promise<void> {
       void voice.refresh();
+      parts.depthModel.preload();
       const loaded = await Promise.all([settings.load(), onboarding.load()]);
       if (loaded.includes(false)) tell(LOAD_FAILED);
       modes.mode.set(settings.get().lastMode);

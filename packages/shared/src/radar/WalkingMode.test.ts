@@ -109,9 +109,10 @@ describe('blindness', () => {
   );
 
   test('a model that fails to load is blind, and is loaded again', async () => {
-    const app = await walking();
-    const load = jest.spyOn(app.services.models, 'load');
+    const { models } = fakeDepthModel();
+    const load = jest.spyOn(models, 'load');
     load.mockRejectedValue(new Error('out of memory'));
+    const app = await walking({ services: { models } });
     await app.film(2500);
     expect(app.spoken()).toEqual(['Walking', CANT_SEE]);
     expect(app.view().sight).toBe('blind');
