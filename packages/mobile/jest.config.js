@@ -1,16 +1,13 @@
 // The app's tests, on React Native's own preset.
-const UNCOMPILED_PACKAGES = [
+const PHONE_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@iternio',
   '@sayem314',
   'standard-navigation',
-  'franc-min',
-  'trigram-utils',
-  'n-gram',
-  'collapse-white-space',
-  'eld',
-];
+].join('|');
+const LANGUAGE_PACKAGES =
+  'franc-min|trigram-utils|n-gram|collapse-white-space|eld';
 
 module.exports = {
   displayName: 'mobile',
@@ -24,7 +21,17 @@ module.exports = {
   },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transform: {
+    // Their tables are large, and React Native's full preset is slow over them.
+    [`/node_modules/(${LANGUAGE_PACKAGES})/`]: [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+    `/node_modules/(?!(${PHONE_PACKAGES}|${LANGUAGE_PACKAGES})/)`,
   ],
 };

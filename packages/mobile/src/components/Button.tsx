@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import { useTheme } from '../context/ThemeContext';
-import { radius, sizes, spacing } from '../theme/theme';
+import { radius, sizes, spacing, type TextVariant } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -19,6 +19,7 @@ interface ButtonProps {
   onPress: () => void;
   tone?: 'primary' | 'tinted';
   icon?: IconName;
+  textVariant?: TextVariant;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +29,7 @@ export function Button({
   onPress,
   tone = 'primary',
   icon,
+  textVariant = 'label',
   style,
 }: ButtonProps) {
   const { colors, largeText, tones } = useTheme();
@@ -41,7 +43,7 @@ export function Button({
       style={[styles.button, { borderColor: colors.accent }, style]}
     >
       {icon && !largeText && <Icon name={icon} color={ink} />}
-      <AppText variant="label" color={ink} style={styles.label}>
+      <AppText variant={textVariant} color={ink} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -12,7 +12,14 @@ interface TitleProps {
 
 export function Title({ ref, children }: TitleProps) {
   return (
-    <View ref={ref} accessible role="heading" tabIndex={0} style={styles.title}>
+    <View
+      ref={ref}
+      accessible
+      role="heading"
+      aria-label={children}
+      tabIndex={0}
+      style={styles.title}
+    >
       <AppText variant="title">{children}</AppText>
     </View>
   );

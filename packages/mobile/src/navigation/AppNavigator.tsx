@@ -36,6 +36,7 @@ export function AppNavigator() {
           <Stack.Screen
             name="Setup"
             component={SetupScreen}
+            getId={({ params }) => params.page}
             initialParams={{ page: 'welcome' }}
           />
         )}

@@ -71,7 +71,7 @@ const light = {
       outline: '#0A3FB5',
     },
     glass: {
-      fill: '#FFFFFFD1',
+      fill: '#FFFFFFC7',
       pressed: '#D3E0FAEB',
       ink: '#0B0E14',
       outline: '#FFFFFF99',

@@ -1,4 +1,4 @@
-// Reads Setup's pages aloud, and asks for the camera on the first.
+// Reads Setup's pages and Sound Test's notices aloud, and asks for the camera.
 import type { Scope } from '../helpers/Scope';
 import type { Observable } from '../helpers/Store';
 import type { CameraAccess } from '../modes/CameraAccess';
@@ -8,6 +8,7 @@ import type { SpeechQueue } from '../speech/SpeechQueue';
 import { nextForeground, untilBackground } from './foreground';
 import { outputNotices } from './outputNotices';
 import {
+  cameraRefused,
   SETUP_TITLES,
   SETUP_WORDS,
   spokenLines,
@@ -28,7 +29,7 @@ interface NarrationParts {
 }
 
 /** Says the lines in turn. One that is cut off by leaving the app is said again. */
-export async function narrate(
+async function narrate(
   lines: readonly string[],
   { services: { device }, speech }: NarrationParts,
   scope: Scope,
@@ -43,6 +44,7 @@ export async function narrate(
   }
 }
 
+/** On the first page, resolves once the camera has been asked for. */
 export async function narrateSetupPage(
   page: SetupPage,
   parts: NarrationParts,
@@ -55,6 +57,14 @@ export async function narrateSetupPage(
   // A user who hurries on to the next page is asked at once.
   if (parts.access.permission.get() === 'unasked') await parts.access.request();
   tellOfPermission(parts, scope);
+}
+
+export async function narrateSoundTest(
+  parts: NarrationParts,
+  scope: Scope,
+): Promise<void> {
+  await scope.sleep(AFTER_FOCUS_MS);
+  await narrate(outputNotices(parts), parts, scope);
 }
 
 async function readPage(
@@ -73,13 +83,13 @@ async function readPage(
 
 function tellOfPermission(parts: NarrationParts, scope: Scope): void {
   const { permission } = parts.access;
-  const { cameraAllowed, cameraRefused, privacy, next } = SETUP_WORDS;
+  const { cameraAllowed, privacy, next } = SETUP_WORDS;
   let telling: Scope | null = null;
   const tell = () => {
     telling?.close();
     telling = scope.child();
-    const answer =
-      permission.get() === 'granted' ? cameraAllowed : cameraRefused;
+    const given = permission.get();
+    const answer = given === 'granted' ? cameraAllowed : cameraRefused(given);
     void narrate([answer, privacy, next], parts, telling);
   };
   scope.watch(permission, tell);

@@ -24,7 +24,6 @@ export const SETUP_WORDS = {
   cameraReason: 'Forefeel uses the camera to see ahead.',
   privacy: 'Nothing is recorded or sent.',
   cameraAllowed: 'Camera allowed',
-  cameraRefused: `${CAMERA_ACCESS_NEEDED}. No mode works without it. Allow it in System settings, now or after Setup.`,
   next: 'Next is at the bottom of the screen.',
   swipe: 'Tap a mode, or swipe in any direction to change it.',
   swipeWithScreenReader:
@@ -33,6 +32,19 @@ export const SETUP_WORDS = {
     'Ticks get faster as you get nearer. Choose Play all to try each level.',
   finish: 'Finish is at the bottom of the screen.',
 };
+
+/** Android asks a second time before it leaves the choice to its settings. */
+export const CAMERA_BUTTON_LABELS = {
+  unasked: 'Allow camera',
+  denied: 'System settings',
+};
+
+export function cameraRefused(
+  permission: keyof typeof CAMERA_BUTTON_LABELS,
+): string {
+  const button = CAMERA_BUTTON_LABELS[permission];
+  return `${CAMERA_ACCESS_NEEDED}. No mode works without it. Choose ${button} to turn it on, now or after Setup.`;
+}
 
 /** A screen reader keeps swipes for itself. */
 export function howToChangeMode(screenReaderOn: boolean): string {

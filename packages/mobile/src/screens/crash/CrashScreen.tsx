@@ -48,7 +48,7 @@ export function CrashScreen({ onRestart }: CrashScreenProps) {
       <Button
         ref={button}
         label="Restart"
-        icon="repeat"
+        textVariant="title"
         onPress={restart}
         style={styles.restart}
       />

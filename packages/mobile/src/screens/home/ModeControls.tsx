@@ -1,5 +1,9 @@
 // The small controls that the active mode keeps beside Settings.
-import { languageName, type Mode } from '@forefeel/shared';
+import {
+  CAMERA_BUTTON_LABELS,
+  languageName,
+  type Mode,
+} from '@forefeel/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -9,8 +13,7 @@ import { BAR_MAX_SCALE, Pill } from '../../components/Pill';
 import { Toggle } from '../../components/Toggle';
 import { useCore } from '../../context/CoreContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useCameraButton } from '../../hooks/useCameraButton';
-import { useField } from '../../hooks/useObservable';
+import { useField, useObservable } from '../../hooks/useObservable';
 import { spacing } from '../../theme/theme';
 import type { ModeActions } from './useModeActions';
 
@@ -22,10 +25,10 @@ interface ModeControlsProps {
 }
 
 export function ModeControls({ mode, actions }: ModeControlsProps) {
-  const { describe, readText } = useCore();
+  const { access, describe, modes, readText } = useCore();
   const { colors, largeText } = useTheme();
   const { width } = useSafeAreaFrame();
-  const cameraButton = useCameraButton();
+  const permission = useObservable(access.permission);
   const auto = useField(describe.view, 'auto');
   const language = useField(readText.view, 'language');
   const repeatButton = (onPress: () => void) => (
@@ -38,10 +41,23 @@ export function ModeControls({ mode, actions }: ModeControlsProps) {
     />
   );
 
-  if (cameraButton)
+  // With nothing to repeat yet, silence would leave the user guessing.
+  const repeatDescription = () =>
+    describe.view.get().description
+      ? describe.repeat()
+      : modes.press('describe');
+
+  if (permission !== 'granted') {
     return (
-      <Pill tone="primary" maxScale={1.2} {...cameraButton} {...actions} />
+      <Pill
+        tone="primary"
+        label={CAMERA_BUTTON_LABELS[permission]}
+        maxScale={1.2}
+        onPress={() => access.obtain()}
+        {...actions}
+      />
     );
+  }
   switch (mode) {
     case 'walking':
       return (
@@ -55,7 +71,7 @@ export function ModeControls({ mode, actions }: ModeControlsProps) {
     case 'describe':
       return (
         <>
-          {repeatButton(() => describe.repeat())}
+          {repeatButton(repeatDescription)}
           <Pill
             role="switch"
             label="Auto"

@@ -1,6 +1,5 @@
 // What Home shows in each state of each mode. Every state says what to do next.
 import {
-  ALERTS_OFF,
   CAMERA_ACCESS_NEEDED,
   CANT_SEE,
   COULD_NOT_DESCRIBE,
@@ -109,12 +108,12 @@ export function readTextReadout({ status }: ReadTextView): Readout {
 export const ADVICE = {
   noCamera: 'Allow the camera, and this mode starts by itself.',
   blind: 'Uncover the camera and point it ahead.',
-  alertsOff: `${ALERTS_OFF} Raise the volume, or Haptic strength in Settings.`,
+  alertsOff: 'Raise the volume, or Haptic strength in Settings.',
   walking: (screenReaderOn: boolean) =>
     screenReaderOn
       ? 'Double-tap Walking to hear the distance.'
       : 'Tap Walking to hear the distance.\nSwipe to change mode.',
-  describe: 'Point the phone and tap Describe. Auto describes each new view.',
+  describe: 'Point, then tap Describe.\nAuto describes each new view.',
   readText: 'Point at a sign, a label or a page, and move slowly.',
   readTextFailed: 'If this lasts, change mode and come back.',
 };

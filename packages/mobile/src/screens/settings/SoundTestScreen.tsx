@@ -1,5 +1,5 @@
 // Sound Test: every alert level, and a tick from the left, centre and right.
-import { narrate, outputNotices, SIDES, sidesNotice } from '@forefeel/shared';
+import { narrateSoundTest, SIDES, sidesNotice } from '@forefeel/shared';
 import { useCallback } from 'react';
 
 import { Card } from '../../components/Card';
@@ -16,10 +16,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function SoundTestScreen({ navigation }: ScreenProps<'SoundTest'>) {
   const core = useCore();
   const demo = useAlertDemo(
-    useCallback(
-      scope => void narrate(outputNotices(core), core, scope),
-      [core],
-    ),
+    useCallback(scope => void narrateSoundTest(core, scope), [core]),
   );
   // The notice follows the headphones.
   useObservable(core.services.device.headphones);

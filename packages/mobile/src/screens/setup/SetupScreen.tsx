@@ -41,7 +41,7 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>) {
         next ? (
           <Button
             label="Next"
-            onPress={() => navigation.push('Setup', { page: next })}
+            onPress={() => navigation.navigate('Setup', { page: next })}
           />
         ) : (
           <Button

@@ -1,5 +1,11 @@
 // Setup's first page: why the camera is needed, and whether it is allowed.
-import { SETUP_WORDS } from '@forefeel/shared';
+import {
+  CAMERA_BUTTON_LABELS,
+  cameraRefused,
+  narrateSetupPage,
+  SETUP_WORDS,
+} from '@forefeel/shared';
+import { useCallback, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,22 +13,33 @@ import { IconBadge } from '../../components/IconBadge';
 import { Notice } from '../../components/Notice';
 import { RowContent } from '../../components/RowContent';
 import { useCore } from '../../context/CoreContext';
-import { useCameraButton } from '../../hooks/useCameraButton';
 import { useObservable } from '../../hooks/useObservable';
 import { useWhileShown } from '../../hooks/useWhileShown';
 import { BrandPanel } from './BrandPanel';
-import { usePageNarration } from './usePageNarration';
 
 export function WelcomePage() {
-  const permission = useObservable(useCore().access.permission);
-  const cameraButton = useCameraButton();
-  useWhileShown(usePageNarration('welcome'));
+  const core = useCore();
+  const permission = useObservable(core.access.permission);
+  const [asked, setAsked] = useState(permission !== 'unasked');
+  useWhileShown(
+    useCallback(
+      scope =>
+        void narrateSetupPage('welcome', core, scope).then(() =>
+          setAsked(true),
+        ),
+      [core],
+    ),
+  );
   return (
     <>
-      {permission === 'denied' && cameraButton ? (
+      {asked && permission !== 'granted' ? (
         <>
-          <Notice>{SETUP_WORDS.cameraRefused}</Notice>
-          <Button tone="tinted" {...cameraButton} />
+          <Notice>{cameraRefused(permission)}</Notice>
+          <Button
+            tone="tinted"
+            label={CAMERA_BUTTON_LABELS[permission]}
+            onPress={() => core.access.obtain()}
+          />
         </>
       ) : (
         <BrandPanel />
