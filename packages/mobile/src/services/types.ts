@@ -1,7 +1,7 @@
-// What App is handed: the core's services, and a view of the open camera.
+// What App is handed: the core's services, and the two that only screens use.
 import type { Services } from '@forefeel/shared';
 import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 
 export interface CameraPreviewProps {
   style?: StyleProp<ViewStyle>;
@@ -10,4 +10,6 @@ export interface CameraPreviewProps {
 export interface AppServices extends Services {
   /** Shows the open feed. The camera works whether or not it is mounted. */
   CameraPreview: ComponentType<CameraPreviewProps>;
+  /** Moves the screen reader's focus to a mounted view. */
+  moveFocus(view: View): void;
 }

@@ -20,10 +20,12 @@ const overReal = (name, fake) =>
 const LIBRARIES = {
   'react-native-vision-camera': () => require('./visionCamera'),
   'react-native-vision-camera-worklets': () => require('./worklets'),
-  'react-native-worklets': () => overReal('react-native-worklets', require('./worklets')),
+  'react-native-worklets': () =>
+    overReal('react-native-worklets', require('./worklets')),
   'react-native-nitro-image': () => require('./nitroImage'),
   'react-native-fast-tflite': () => require('./fastTflite'),
-  'react-native-reanimated': () => overReal('react-native-reanimated', require('./smallModules').reanimated),
+  'react-native-reanimated': () =>
+    overReal('react-native-reanimated', require('./smallModules').reanimated),
   'react-native-device-info': () => require('./smallModules').deviceInfo,
   '@sayem314/react-native-keep-awake': () =>
     require('./smallModules').keepAwake,
@@ -67,9 +69,7 @@ function fakeReactNative(os, screenReaderOn) {
 function startPhone(os, { screenReaderOn = false, ...conditions } = {}) {
   jest.resetModules();
   for (const [name, fake] of Object.entries(LIBRARIES)) jest.doMock(name, fake);
-  ASSETS.forEach((path, id) =>
-    jest.doMock(`../../${path}`, () => id),
-  );
+  ASSETS.forEach((path, id) => jest.doMock(`../../${path}`, () => id));
   const clock = new ManualClock();
   const { world, alive } = require('./world');
   Object.assign(world, { os, clock }, conditions);

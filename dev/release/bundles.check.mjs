@@ -1,0 +1,95 @@
+// Makes each platform's release bundle once, and checks what is in it.
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join, relative, resolve } from 'node:path';
+import { before, describe, test } from 'node:test';
+
+import {
+  filesIn,
+  MOBILE,
+  reactNative,
+  read,
+  ROOT,
+  run,
+  scratchFolder,
+} from './reactNative.mjs';
+
+const HERMESC = join(
+  ROOT,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+
+for (const platform of ['android', 'ios']) {
+  describe(`the ${platform} release bundle`, () => {
+    const folder = scratchFolder();
+    const bundle = join(folder, 'index.js');
+
+    before(() =>
+      reactNative(
+        'bundle',
+        `--platform=${platform}`,
+        '--dev=false',
+        '--minify=false',
+        '--entry-file=index.js',
+        `--bundle-output=${bundle}`,
+        `--sourcemap-output=${bundle}.map`,
+        `--assets-dest=${folder}`,
+      ),
+    );
+
+    test('compiles to Hermes bytecode', async () => {
+      const bytecode = `${bundle}.hbc`;
+      await run(HERMESC, [
+        '-O',
+        '-w',
+        '-emit-binary',
+        '-out',
+        bytecode,
+        bundle,
+      ]);
+      assert.ok(statSync(bytecode).size > 1_000_000);
+    });
+
+    for (const [kind, count] of [
+      ['models', 3],
+      ['sounds', 6],
+    ]) {
+      test(`holds the ${kind}, byte for byte`, () => {
+        const source = join(MOBILE, 'src/assets', kind);
+        const names = readdirSync(source).filter(name =>
+          /\.(tflite|wav)$/.test(name),
+        );
+        assert.equal(names.length, count);
+        for (const name of names) {
+          const copy = filesIn(folder).find(file => file.endsWith(name));
+          assert.ok(copy, `${name} is missing`);
+          assert.ok(
+            readFileSync(copy).equals(readFileSync(join(source, name))),
+          );
+        }
+      });
+    }
+
+    test('holds nothing from dev/, of tests or of the browser', () => {
+      const sources = JSON.parse(read(`${bundle}.map`)).sources.map(source =>
+        relative(ROOT, resolve(MOBILE, source)),
+      );
+      const stray =
+        /^dev\/|^packages\/.*(\/test\/|\.test\.)|node_modules\/(react-native-web|@litertjs|tesseract\.js)\//;
+      assert.ok(sources.includes('packages/shared/src/createCore.ts'));
+      assert.deepEqual(
+        sources.filter(source => stray.test(source)),
+        [],
+      );
+    });
+
+    test("holds the camera's worklets as source for their own threads", () => {
+      for (const call of ['getPixelBuffer', 'getDepthData']) {
+        const worklet = new RegExp(`code: ?"[^"]*scheduleOnRN[^"]*${call}`);
+        assert.ok(worklet.test(read(bundle)), `No worklet calls ${call}`);
+      }
+    });
+  });
+}
