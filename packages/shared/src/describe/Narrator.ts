@@ -47,7 +47,7 @@ export class Narrator {
   }
 
   private get isWatching(): boolean {
-    return this.view.get().auto && !this.isWorking;
+    return this.visit.scope.isOpen && this.view.get().auto && !this.isWorking;
   }
 
   private async watchForNewViews(): Promise<void> {

@@ -18,7 +18,11 @@ export const TIMING = {
 export const VIEW = { newAbove: 0.25, settledBelow: 0.15 };
 
 /** Limits on the signature model's measures of a picture. */
-export const PICTURE = { darkBelow: 0.06, blankBelow: 0.01, blurredBelow: 0.1 };
+export const PICTURE = {
+  darkBelow: 0.06,
+  blankBelow: 0.025,
+  blurredBelow: 0.31,
+};
 
 export const OBJECTS = {
   sureScore: 0.96,

@@ -1,0 +1,1 @@
+"""Makes signature.tflite, which tells a new view from a shaken one."""
