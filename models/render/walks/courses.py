@@ -19,6 +19,7 @@ OBSTACLE_Z = 4.1
 CLEAR_WALK_M = 12.0
 BEYOND_ANY_RANGE_M = 6.0
 LANE_HALF_WIDTH_M = 0.7
+BODY_HALF_WIDTH_M = 0.35
 STEP_IN_FROM_M = 1.1
 INDOORS = ("room", "office", "shop", "corridor")
 OUTDOORS = ("street", "open_ground")
@@ -27,7 +28,7 @@ OUTDOORS = ("street", "open_ground")
 @dataclass(frozen=True)
 class Course:
     place: str
-    contact_z: float | None  # The obstacle's nearest point; None on a clear walk.
+    contact_z: float | None  # Where the walker would touch the obstacle; None on a clear walk.
     moving: Callable[[float], list[Thing] | None] = lambda _: None  # By time; None if unchanged.
 
 
@@ -88,8 +89,16 @@ def _stepping_in(scene: Scene, place: str) -> Course:
 
 
 def _nearest_z(things: list[Thing]) -> float:
-    obstacle = [thing for thing in things if Tag.OBSTACLE in thing.tag]
-    return min(float(apply(thing.matrix, thing.mesh.positions)[:, 2].min()) for thing in obstacle)
+    """Where the walker's body would first touch the obstacle."""
+    along_edges = np.linspace(0, 1, 24)[:, None, None, None]
+    nearest_z = np.inf
+    for thing in things:
+        if Tag.OBSTACLE in thing.tag:
+            corners = apply(thing.matrix, thing.mesh.positions)[thing.mesh.faces]
+            points = corners + along_edges * (np.roll(corners, 1, axis=1) - corners)
+            in_the_way = np.abs(points[..., 0]) <= BODY_HALF_WIDTH_M
+            nearest_z = points[in_the_way, 2].min(initial=nearest_z)
+    return float(nearest_z)
 
 
 def lay_out(scene: Scene, kind: str) -> Course:
