@@ -5,15 +5,34 @@ import type { Vector } from '../../services';
 import { beamBounds, type Obstacle } from './beam';
 import { FLOOR_THICKNESS_M } from './floor';
 import type { Plane } from './plane';
+import { Reckoning } from './Reckoning';
 import { isDepth, reach, type Scene } from './scene';
 
 const HEADROOM_M = 2;
+/** Enough for a sign above the beam, too little for the lintel over a jamb. */
+const MAX_CLIMB_M = 0.4;
 const FORGET_AFTER_MS = 500;
 const MAX_SPEED_M_PER_MS = 2.2 / 1000;
 /** How much a distance may change between frames through noise alone. */
 const NOISE_SHARE = 0.12;
 const MIN_SHARE_OF_COLUMNS = 0.015;
 const NEAR_SIDE_PERCENTILE = 0.2;
+/** The top and bottom of the picture, each as a share of its height. */
+const EDGE_SHARE = 0.06;
+
+/** A cell that the user could walk into. */
+interface Spot {
+  cell: number;
+  aheadM: number;
+  heightM: number;
+}
+
+interface Trail {
+  aheadM: number;
+  /** Nothing higher is taken for the same obstacle. */
+  topM: number;
+  timestampMs: number;
+}
 
 /** The way the camera faces, along the ground. */
 function forwardOf({ x, y, z }: Vector): Vector {
@@ -21,11 +40,10 @@ function forwardOf({ x, y, z }: Vector): Vector {
   return { x: (-z * x) / length, y: (-z * y) / length, z: length };
 }
 
-/** Distance along the ground of each cell that the user could walk into. */
-function inTheWay(scene: Scene, ground: Plane): Map<number, number> {
+function inTheWay(scene: Scene, ground: Plane): Spot[] {
   const { left, right } = beamBounds(scene);
   const forward = forwardOf(ground.down);
-  const ahead = new Map<number, number>();
+  const spots: Spot[] = [];
   for (let row = 0; row < scene.height; row++) {
     for (let column = left; column < right; column++) {
       const cell = row * scene.width + column;
@@ -33,14 +51,31 @@ function inTheWay(scene: Scene, ground: Plane): Map<number, number> {
       const heightM = ground.dropM - reach(scene, column, row, ground.down);
       if (heightM < FLOOR_THICKNESS_M || heightM > HEADROOM_M) continue;
       const aheadM = reach(scene, column, row, forward);
-      if (aheadM > 0) ahead.set(cell, aheadM);
+      if (aheadM > 0) spots.push({ cell, aheadM, heightM });
     }
   }
-  return ahead;
+  return spots;
+}
+
+function ranked(spots: Spot[], by: 'aheadM' | 'heightM', share: number) {
+  return percentile(
+    spots.map(spot => spot[by]),
+    share,
+  );
+}
+
+/** Whether the obstacle's near side runs out of the picture's top or bottom. */
+function isCutOff(nearSide: Spot[], scene: Scene): boolean {
+  const atEdge = nearSide.filter(({ cell }) => {
+    const down = cell / scene.metres.length;
+    return down < EDGE_SHARE || down > 1 - EDGE_SHARE;
+  });
+  return atEdge.length > 0.8 * nearSide.length;
 }
 
 export class Follower {
-  private last: { aheadM: number; timestampMs: number } | null = null;
+  private trail: Trail | null = null;
+  private readonly reckoning = new Reckoning();
 
   /**
    * Where the obstacle of earlier frames is now. `found` is what the beam has
@@ -52,37 +87,45 @@ export class Follower {
     found: Obstacle | null,
     timestampMs: number,
   ): Obstacle | null {
-    const ahead = inTheWay(scene, ground);
-    const followed = this.findAgain(scene, ahead, timestampMs);
-    const foundAhead = found?.cells.flatMap(cell => ahead.get(cell) ?? []);
-    const aheadM = Math.min(
-      followed?.distanceM ?? Infinity,
-      foundAhead?.length ? percentile(foundAhead, 0.5) : Infinity,
-    );
-    if (aheadM < Infinity) this.last = { aheadM, timestampMs };
+    const spots = inTheWay(scene, ground);
+    const followed = this.findAgain(scene, spots, timestampMs);
+    const foundCells = new Set(found?.cells);
+    const foundSpots = spots.filter(({ cell }) => foundCells.has(cell));
+    if (foundSpots.length > 0) {
+      const aheadM = ranked(foundSpots, 'aheadM', 0.5);
+      const topM = ranked(foundSpots, 'heightM', 0.5) + MAX_CLIMB_M;
+      if (!followed || aheadM < followed.distanceM) {
+        this.trail = { aheadM, topM, timestampMs };
+      }
+    }
     return followed;
   }
 
   private findAgain(
     scene: Scene,
-    ahead: Map<number, number>,
+    spots: Spot[],
     timestampMs: number,
   ): Obstacle | null {
-    const { last } = this;
-    if (!last) return null;
-    const elapsedMs = timestampMs - last.timestampMs;
-    if (elapsedMs < 0 || elapsedMs > FORGET_AFTER_MS) return null;
-    const slackM = last.aheadM * NOISE_SHARE + elapsedMs * MAX_SPEED_M_PER_MS;
-    const cells: number[] = [];
-    const distances: number[] = [];
-    ahead.forEach((aheadM, cell) => {
-      if (Math.abs(aheadM - last.aheadM) > slackM) return;
-      cells.push(cell);
-      distances.push(aheadM);
-    });
+    const { trail, reckoning } = this;
+    if (!trail) return null;
+    const elapsedMs = timestampMs - trail.timestampMs;
+    const slackM = trail.aheadM * NOISE_SHARE + elapsedMs * MAX_SPEED_M_PER_MS;
+    const same = spots.filter(
+      ({ aheadM, heightM }) =>
+        heightM <= trail.topM && Math.abs(aheadM - trail.aheadM) <= slackM,
+    );
     const { left, right } = beamBounds(scene);
-    return cells.length >= MIN_SHARE_OF_COLUMNS * (right - left) * scene.height
-      ? { distanceM: percentile(distances, NEAR_SIDE_PERCENTILE), cells }
-      : null;
+    const fewest = MIN_SHARE_OF_COLUMNS * (right - left) * scene.height;
+    if (elapsedMs < 0 || elapsedMs > FORGET_AFTER_MS || same.length < fewest) {
+      return reckoning.unseen(timestampMs);
+    }
+
+    const distanceM = ranked(same, 'aheadM', NEAR_SIDE_PERCENTILE);
+    this.trail = { ...trail, aheadM: distanceM, timestampMs };
+    const seen = { distanceM, cells: same.map(({ cell }) => cell) };
+    const nearSide = same.filter(({ aheadM }) => aheadM <= distanceM);
+    return isCutOff(nearSide, scene)
+      ? reckoning.cutOff(seen, timestampMs)
+      : reckoning.whole(seen, timestampMs);
   }
 }

@@ -150,6 +150,38 @@ describe('following', () => {
     },
   );
 
+  describe('a low box that leaves the bottom of the picture', () => {
+    const pose = { pitchDeg: 13, heightM: 1.35 };
+
+    test('is carried on at the speed that it was closing', () => {
+      expect(walkUpTo(lowBox, 0.6, pose).distanceM).toBeCloseTo(0.6, 1);
+    });
+
+    test('is let go within a second', () => {
+      const { find } = walkUpTo(lowBox, 0.6, pose);
+      const view = roomDepth([], pose);
+      const readings = Array.from({ length: 15 }, () => find(view).distanceM);
+      expect(readings[14]).toBeGreaterThan(5);
+    });
+
+    test('is not carried on if the user turned away first', () => {
+      const { find, distanceM } = walkUpTo(lowBox, 1.6, pose);
+      expect(distanceM).toBeCloseTo(1.6, 1);
+      expect(find(roomDepth([], pose)).distanceM).toBeGreaterThan(5);
+    });
+  });
+
+  test('does not climb from a door jamb to a low lintel', () => {
+    const find = finder();
+    let sighting;
+    for (let aheadM = 3; aheadM > 1.4; aheadM -= 0.08) {
+      const jamb = box([0.2, 2], [0, 3], aheadM, 0.1);
+      const lintel = box([-2, 2], [1.85, 3], aheadM, 0.1);
+      sighting = find(roomDepth([jamb, lintel]));
+    }
+    expect(sighting.distanceM).toBeGreaterThan(5);
+  });
+
   test('never starts from outside the beam', () => {
     const find = finder();
     const view = roomDepth([lowBox(1.2)], { pitchDeg: 12 });
