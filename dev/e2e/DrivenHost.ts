@@ -17,12 +17,16 @@ const SWIPES = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] };
 export interface HostOptions extends DriveOptions {
   phone?: { width: number; height: number };
   colorScheme?: 'light' | 'dark';
+  /** Refuses every request that is not to the page's own server. */
+  offline?: boolean;
 }
 
 export class DrivenHost {
   readonly phone: Locator;
   /** What the page has thrown and not caught. */
   readonly errors: string[] = [];
+  /** The addresses that an offline page has asked for in vain. */
+  readonly refused: string[] = [];
 
   static async open(browser: Browser, url: string, options: HostOptions = {}) {
     const page = await browser.newPage({
@@ -30,6 +34,7 @@ export class DrivenHost {
       colorScheme: options.colorScheme,
     });
     const host = new DrivenHost(page, options);
+    if (options.offline) await host.refuseAllBut(new URL(url).host);
     await page.goto(url);
     await host.start(options);
     return host;
@@ -131,6 +136,19 @@ export class DrivenHost {
 
   async screenshot(path: string): Promise<void> {
     await this.page.screenshot({ path });
+  }
+
+  private async refuseAllBut(server: string): Promise<void> {
+    const context = this.page.context();
+    const isElsewhere = (url: URL) => url.host !== server;
+    await context.route(isElsewhere, route => {
+      this.refused.push(route.request().url());
+      return route.abort('internetdisconnected');
+    });
+    await context.routeWebSocket(isElsewhere, socket => {
+      this.refused.push(socket.url());
+      return socket.close();
+    });
   }
 
   private async start(options: DriveOptions): Promise<void> {

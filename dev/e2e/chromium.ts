@@ -25,7 +25,7 @@ function usualPlaces(): string[] {
   ];
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(...moreArgs: string[]): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH || usualPlaces().find(path => existsSync(path));
   if (!executablePath) {
@@ -38,6 +38,7 @@ export function launchChromium(): Promise<Browser> {
       '--use-angle=swiftshader-webgl',
       '--enable-unsafe-swiftshader',
       '--use-fake-device-for-media-stream',
+      ...moreArgs,
     ],
   });
 }

@@ -26,10 +26,14 @@ export function Page({ host }: { host: Host }) {
         <PhoneScreen host={host} />
       </div>
       <div className="panel">
-        <CameraCard host={host} />
-        <WalkCard host={host} />
-        <OutputCard host={host} />
-        <PhoneCard host={host} />
+        <div className="column">
+          <OutputCard host={host} />
+          <WalkCard host={host} />
+        </div>
+        <div className="column">
+          <CameraCard host={host} />
+          <PhoneCard host={host} />
+        </div>
       </div>
     </main>
   );

@@ -1,26 +1,27 @@
-// Shows a picture's pixels.
-import type { Picture } from '@forefeel/shared';
+// Shows a changing picture. It watches for itself, because React's development
+// build would go through every pixel of a picture that was passed as a prop.
+import type { Observable, Picture } from '@forefeel/shared';
 import { useLayoutEffect, useRef } from 'react';
 
-import { imageDataOf } from './camera/pixels';
+import { imageDataOf, setSize } from './camera/pixels';
 
 interface PictureCanvasProps {
-  picture: Picture;
+  pictures: Observable<Picture | null>;
   className?: string;
 }
 
-export function PictureCanvas({ picture, className }: PictureCanvasProps) {
-  const canvas = useRef<HTMLCanvasElement>(null);
+export function PictureCanvas({ pictures, className }: PictureCanvasProps) {
+  const ref = useRef<HTMLCanvasElement>(null);
   useLayoutEffect(() => {
-    canvas.current?.getContext('2d')?.putImageData(imageDataOf(picture), 0, 0);
-  }, [picture]);
-  return (
-    <canvas
-      ref={canvas}
-      className={className}
-      width={picture.width}
-      height={picture.height}
-      aria-hidden
-    />
-  );
+    const canvas = ref.current!;
+    const show = (picture: Picture | null) => {
+      canvas.hidden = !picture;
+      if (!picture) return;
+      setSize(canvas, picture);
+      canvas.getContext('2d')!.putImageData(imageDataOf(picture), 0, 0);
+    };
+    show(pictures.get());
+    return pictures.subscribe(show);
+  }, [pictures]);
+  return <canvas ref={ref} className={className} aria-hidden />;
 }

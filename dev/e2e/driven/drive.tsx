@@ -37,6 +37,7 @@ export interface DriveOptions {
   switches?: SwitchValues;
   spot?: Spot;
   textScale?: number;
+  framesPerSecond?: number;
   /** The whole page, rather than the phone's screen alone. */
   panel?: boolean;
 }
@@ -64,7 +65,7 @@ export async function drive(options: DriveOptions) {
   const clock = new ManualClock(work.settle);
   const host = createHost({
     clock,
-    framesPerSecond: FRAMES_PER_SECOND,
+    framesPerSecond: options.framesPerSecond ?? FRAMES_PER_SECOND,
     track: work.track,
     voices: () => [],
     captionLanguages: options.voices,

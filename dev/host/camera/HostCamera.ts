@@ -1,6 +1,11 @@
 // The dev host's camera: it films the chosen source, and hands the app the frames
 // that it asks for.
-import { Store, type CameraPermission, type Clock } from '@forefeel/shared';
+import {
+  Store,
+  type CameraPermission,
+  type Clock,
+  type Picture,
+} from '@forefeel/shared';
 
 import { ManualCamera } from '../../fakes/ManualCamera';
 import type { PhoneSystem } from '../standIns/PhoneSystem';
@@ -16,11 +21,14 @@ const COVERED = plainShot({
 
 export class HostCamera extends ManualCamera {
   readonly source: Store<Source>;
-  readonly shot = new Store<Shot | null>(null);
+  shot: Shot | null = null;
+  readonly preview = new Store<Picture | null>(null);
   /** Whether the app has the camera open. */
   readonly isOn = new Store(false);
   /** Why the last source that was chosen gave no picture. */
   readonly problem = new Store<string | null>(null);
+  /** Frames that the app has taken and not released. */
+  framesHeld = 0;
   /** The panel shows the scene even while the app is not looking at it. */
   private isWatched = false;
   private opening: Promise<Source> | null = null;
@@ -76,14 +84,16 @@ export class HostCamera extends ManualCamera {
       this.problem.set(message);
       return null;
     });
-    this.shot.set(shot);
+    this.shot = shot;
+    this.preview.set(shot?.preview ?? null);
     if (!shot) return;
-    this.capture(() => ({
+    const wasWanted = this.capture(() => ({
       ...shot,
       timestampMs,
       resized: size => this.track(shot.resized(size)),
-      release: () => undefined,
+      release: () => void this.framesHeld--,
     }));
+    if (wasWanted) this.framesHeld++;
   }
 
   private async look(): Promise<Shot | null> {

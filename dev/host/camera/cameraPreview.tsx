@@ -9,11 +9,10 @@ import type { HostCamera } from './HostCamera';
 export function cameraPreview(camera: HostCamera) {
   return function CameraPreview({ style }: CameraPreviewProps) {
     const isOn = useObservable(camera.isOn);
-    const shot = useObservable(camera.shot);
     return (
       <View style={style}>
-        {isOn && shot && (
-          <PictureCanvas className="preview" picture={shot.preview} />
+        {isOn && (
+          <PictureCanvas className="preview" pictures={camera.preview} />
         )}
       </View>
     );

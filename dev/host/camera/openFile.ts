@@ -7,7 +7,8 @@ import { playVideo, shootVideo } from './video';
 
 const LONGEST_SIDE = 2048;
 const DAMAGED = 'it is cut off or damaged';
-const NOT_A_PICTURE = 'it is not a JPEG, PNG, WebP, AVIF or GIF picture';
+const NOT_A_PICTURE =
+  'it is not a JPEG, PNG, WebP, AVIF or GIF picture, or its start is damaged';
 const NOT_A_VIDEO =
   'it is cut off, or not a video that this browser plays (try MP4 or WebM)';
 

@@ -5,13 +5,18 @@ import type { Shot } from './source';
 
 const PREVIEW_SIDE = 640;
 
+/** Setting a canvas's size makes it anew, even if the size is the same. */
+export function setSize(canvas: Size, { width, height }: Size): void {
+  if (canvas.width !== width || canvas.height !== height) {
+    Object.assign(canvas, { width, height });
+  }
+}
+
 function scratch(): (size: Size) => OffscreenCanvasRenderingContext2D {
   const canvas = new OffscreenCanvas(1, 1);
   const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  return ({ width, height }) => {
-    if (canvas.width !== width || canvas.height !== height) {
-      Object.assign(canvas, { width, height });
-    }
+  return size => {
+    setSize(canvas, size);
     return context;
   };
 }
@@ -27,7 +32,7 @@ export function imageDataOf({ rgba, width, height }: Picture): ImageData {
 export function pictureOf(image: CanvasImageSource, size: Size): Picture {
   const { width, height } = size;
   const context = output(size);
-  context.imageSmoothingQuality = 'high';
+  context.imageSmoothingQuality = 'medium';
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.drawImage(image, 0, 0, width, height);
@@ -41,6 +46,10 @@ export function stretched(picture: Picture, size: Size): Picture {
   return pictureOf(context.canvas, size);
 }
 
+export function fitsIn(inner: Size, outer: Size): boolean {
+  return inner.width <= outer.width && inner.height <= outer.height;
+}
+
 /** The size, shrunk if need be until its longer side is `side`. */
 export function within({ width, height }: Size, side: number): Size {
   const scale = Math.min(1, side / Math.max(width, height));
@@ -50,6 +59,7 @@ export function within({ width, height }: Size, side: number): Size {
 
 /** A shot by a camera that tells nothing of its lens, its tilt or depth. */
 export function plainShot(picture: Picture): Shot {
+  const preview = stretched(picture, within(picture, PREVIEW_SIDE));
   return {
     width: picture.width,
     height: picture.height,
@@ -57,7 +67,8 @@ export function plainShot(picture: Picture): Shot {
     gravity: null,
     sensorDepth: null,
     trueDistanceM: null,
-    preview: stretched(picture, within(picture, PREVIEW_SIDE)),
-    resized: async size => stretched(picture, size),
+    preview,
+    resized: async size =>
+      stretched(fitsIn(size, preview) ? preview : picture, size),
   };
 }

@@ -6,8 +6,11 @@ import { FULL_SIZE, HORIZONTAL_FOV_DEG } from '../../walk/lens';
 import { distanceAheadM } from '../../walk/obstacles';
 import type { RoomCamera } from '../../walk/scene/RoomCamera';
 import type { Stance, Walker } from '../../walk/Walker';
-import { stretched } from './pixels';
+import { fitsIn, stretched } from './pixels';
 import type { Shot, Source } from './source';
+
+const NO_WEBGL =
+  "Can't draw the built-in walk, which needs WebGL. Choose the webcam or a file.";
 
 function startRoom(): Remote<RoomCamera> {
   return wrap<RoomCamera>(
@@ -32,7 +35,7 @@ async function shootRoom(
     trueDistanceM: distanceAheadM(stance),
     preview: picture,
     resized: async size =>
-      size.width <= picture.width && size.height <= picture.height
+      fitsIn(size, picture)
         ? stretched(picture, size)
         : stretched(await (full ??= room.fullPicture(stance)), size),
   };
@@ -53,7 +56,9 @@ export function walkSource(
       if (last?.stance !== stance || last.hasSensor !== hasSensor) {
         last = { stance, hasSensor, shot: shootRoom(room, stance, hasSensor) };
       }
-      return last.shot;
+      return last.shot.catch(cause => {
+        throw new Error(NO_WEBGL, { cause });
+      });
     },
   };
 }

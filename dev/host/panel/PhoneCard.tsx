@@ -29,7 +29,7 @@ export function PhoneCard({ host: { camera, system } }: { host: Host }) {
   const permission = useObservable(system.permission);
   const isInFront = useObservable(switches.foreground);
   return (
-    <Card title="This phone" note="Change its state and see what the app does">
+    <Card title="This phone" note="See what the app does">
       <div className="switches">
         <StoreSwitch
           label="Depth sensor"

@@ -1,42 +1,50 @@
 // The camera's picture and its depth, each with the beam drawn on, and the true
 // distance against the one that the radar read.
-import { useObservable } from '@forefeel/mobile/src/hooks/useObservable';
-import { BEAM, type Picture } from '@forefeel/shared';
-import { useMemo } from 'react';
+import {
+  BEAM,
+  type DepthReading,
+  type Observable,
+  type Picture,
+} from '@forefeel/shared';
+import { useSyncExternalStore } from 'react';
 
 import type { Host } from '../createHost';
 import { PictureCanvas } from '../PictureCanvas';
-import { depthPicture } from './depthPicture';
-import { useMeasurement, type Measurement } from './useMeasurement';
+import { useRadarWatch } from './useRadarWatch';
 
 const NO_FIGURE = '–';
+const UPRIGHT_SHAPE = 3 / 4;
+const NARROWEST_SHAPE = 1 / 2;
 const BEAM_STYLE = {
   width: `${BEAM.width * 100}%`,
   height: `${BEAM.height * 100}%`,
 };
 
-const metres = (distanceM: number | null | undefined) =>
-  distanceM ? `${distanceM.toFixed(2)} m` : NO_FIGURE;
+const metres = (distanceM: number) => `${distanceM.toFixed(2)} m`;
 
-function readDistance({ reading: { rawM, maxRangeM } }: Measurement): string {
-  if (rawM === null) return 'Blind';
+function readDistance({ rawM, maxRangeM }: DepthReading): string {
+  if (rawM === null) return "Can't see";
   return rawM > maxRangeM ? `Over ${maxRangeM} m` : metres(rawM);
 }
 
 interface BeamFigureProps {
   caption: string;
-  picture: Picture | null | undefined;
+  pictures: Observable<Picture | null>;
   whenEmpty: string;
   aspectRatio: number;
 }
 
 function BeamFigure(props: BeamFigureProps) {
-  const { caption, picture, whenEmpty, aspectRatio } = props;
+  const { caption, pictures, whenEmpty, aspectRatio } = props;
+  const isEmpty = useSyncExternalStore(
+    pictures.subscribe,
+    () => !pictures.get(),
+  );
   return (
     <figure>
       <div className="view" style={{ aspectRatio }}>
-        {picture && <PictureCanvas picture={picture} />}
-        {picture ? <div className="beam" style={BEAM_STYLE} /> : whenEmpty}
+        <PictureCanvas pictures={pictures} />
+        {isEmpty ? whenEmpty : <div className="beam" style={BEAM_STYLE} />}
       </div>
       <figcaption className="note">{caption}</figcaption>
     </figure>
@@ -44,30 +52,30 @@ function BeamFigure(props: BeamFigureProps) {
 }
 
 export function RadarView({ host }: { host: Host }) {
-  const shot = useObservable(host.camera.shot);
-  const measurement = useMeasurement(host);
-  const grid = measurement?.grid;
-  const depth = useMemo(() => grid && depthPicture(grid), [grid]);
-  const aspectRatio = shot ? Math.max(0.5, shot.width / shot.height) : 3 / 4;
+  const { preview } = host.camera;
+  const { depth, trueDistanceM, reading, perSecond } = useRadarWatch(host);
+  const aspectRatio = useSyncExternalStore(preview.subscribe, () => {
+    const picture = preview.get();
+    const shape = picture ? picture.width / picture.height : UPRIGHT_SHAPE;
+    return Math.max(NARROWEST_SHAPE, shape);
+  });
   const figures = {
-    'True distance': metres(shot?.trueDistanceM),
-    'Radar reads': measurement ? readDistance(measurement) : NO_FIGURE,
-    Readings: measurement
-      ? `${Math.round(measurement.perSecond)} a second`
-      : NO_FIGURE,
+    'True distance': trueDistanceM ? metres(trueDistanceM) : NO_FIGURE,
+    'Radar reads': reading ? readDistance(reading) : NO_FIGURE,
+    Readings: reading ? `${perSecond} a second` : NO_FIGURE,
   };
   return (
     <div className="radar">
       <BeamFigure
-        caption="View, with beam"
-        picture={shot?.preview}
+        caption="The view, with the beam"
+        pictures={preview}
         whenEmpty="No picture yet"
         aspectRatio={aspectRatio}
       />
       <BeamFigure
-        caption="Depth: near is light"
-        picture={depth}
-        whenEmpty={measurement ? 'Too dark' : 'Shown in Walking'}
+        caption="Its depth: nearer is lighter"
+        pictures={depth}
+        whenEmpty={reading ? 'Too dark' : 'Shown in Walking'}
         aspectRatio={aspectRatio}
       />
       <dl>

@@ -36,9 +36,18 @@
 .panel {
   grid-area: panel;
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 26rem), 1fr));
-  align-content: start;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 25rem), 1fr));
   gap: 1rem;
+}
+
+.column {
+  display: flex;
+  flex-direction: column;
+  gap: 1rem;
+}
+
+.column > :first-child {
+  flex: auto;
 }
 
 @media (width < 52rem) {
@@ -143,15 +152,16 @@
 .radar {
   display: grid;
   flex: auto;
-  grid-template-columns: 1fr 1fr 6.5rem;
-  align-content: center;
-  align-items: center;
-  gap: 0.6rem;
+  grid-template-columns: repeat(2, minmax(0, 12rem));
+  place-content: center space-evenly;
+  gap: 0.5rem 0.6rem;
+  text-align: center;
 }
 
 .radar dl {
   display: grid;
-  gap: 0.75rem;
+  grid-column: 1 / -1;
+  grid-template-columns: repeat(3, 1fr);
 }
 
 .radar dd {

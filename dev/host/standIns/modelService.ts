@@ -1,8 +1,6 @@
 // The worker's side of one model.
 import type { Model } from '@forefeel/shared';
 import { loadLiteRt } from '@litertjs/core';
-import loaderUrl from '@litertjs/core/wasm/litert_wasm_internal.js?url';
-import wasmUrl from '@litertjs/core/wasm/litert_wasm_internal.wasm?url';
 import { expose } from 'comlink';
 
 import { liteRtModel } from '../../runtime/liteRtModel';
@@ -13,9 +11,12 @@ const service = {
   async load(fileUrl: string): Promise<void> {
     // Emscripten would look for its .wasm file beside the worker's script, and
     // log its progress as errors.
-    const Module = { locateFile: () => wasmUrl, printErr: console.debug };
+    const Module = {
+      locateFile: (name: string) => `/${name}`,
+      printErr: console.debug,
+    };
     Object.assign(globalThis, { Module });
-    await loadLiteRt(loaderUrl);
+    await loadLiteRt('/');
     model = await liteRtModel(fileUrl);
   },
   run: (inputs: Parameters<Model['run']>[0]) => model.run(inputs),

@@ -27,7 +27,7 @@ import { placed, type Finish, type Part } from './parts';
 import { loadSignFont } from './prints';
 import { Shadows } from './Shadows';
 
-const LIGHT_CELL_M = { floor: 0.06, wall: 0.09, ceiling: 0.2 };
+const LIGHT_CELL_M = { floor: 0.08, wall: 0.12, ceiling: 0.25 };
 
 const tint = ({ colour }: Finish) =>
   new Color().setHex(colour, LinearSRGBColorSpace);

@@ -80,7 +80,7 @@ export function notice(text: string, borderColour: string): Finish {
   const texture = paint([768, 384], borderColour, brush => {
     block(brush, [14, 14, 740, 356], '#fbfaf5');
     brush.fillStyle = '#17191c';
-    brush.font = '76px Sign';
+    brush.font = '70px Sign';
     brush.textAlign = 'center';
     lines.forEach((line, row) =>
       brush.fillText(line.join(' '), 384, 168 + row * 100),
