@@ -3,7 +3,7 @@
 import { DEPTH_INPUT, DEPTH_OUTPUT } from '@forefeel/shared';
 import type * as Library from 'react-native-fast-tflite';
 
-import { hybrid, METRES_AT_FULL_RED, sleep, world } from './world';
+import { hybrid, METRES_AT_FULL_RED, sleep } from './world';
 
 export const tflite = {
   cpuRunMs: 5,

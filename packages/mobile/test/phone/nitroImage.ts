@@ -83,7 +83,7 @@ function imageOf(bitmap: Bitmap): Library.Image {
       ),
     toRawPixelDataAsync: () =>
       later(() => {
-        const pixelFormat = world.os === 'ios' ? 'BGRA' : 'RGBA';
+        const pixelFormat = world.os === 'ios' ? world.drawnOrder : 'RGBA';
         const order = [...pixelFormat].map(name => 'RGBA'.indexOf(name));
         const bytes = draw(width, height, (x, y, c) => at(x, y, order[c])).rgba;
         const buffer = bytes.buffer as ArrayBuffer;
@@ -99,7 +99,7 @@ function imageOf(bitmap: Bitmap): Library.Image {
 }
 
 export const Images = partOf<typeof Library.Images>({
-  async loadFromRawPixelDataAsync({ buffer, width, height, pixelFormat }) {
+  loadFromRawPixelData({ buffer, width, height, pixelFormat }) {
     if (buffer.byteLength < 4 * width * height) {
       throw new Error('ByteBuffer is too small!');
     }

@@ -1,5 +1,7 @@
 // Builds the phone's real services over fakes of their libraries. Modules are
 // loaded afresh each time, as libraries read the platform when they load.
+const core = require('@forefeel/shared');
+
 const { ManualClock } = require('../../../../dev/fakes/ManualClock');
 
 const ASSETS = [
@@ -18,6 +20,8 @@ const overReal = (name, fake) =>
   });
 
 const LIBRARIES = {
+  // The real core, which knows no platform and is slow to load again.
+  '@forefeel/shared': () => core,
   'react-native-vision-camera': () => require('./visionCamera'),
   'react-native-vision-camera-worklets': () => require('./worklets'),
   'react-native-worklets': () =>

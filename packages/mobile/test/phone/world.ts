@@ -1,5 +1,6 @@
 // The phone behind the fake libraries: what tests set, and what they observe.
 import type { Clock } from '@forefeel/shared';
+import type { PixelFormat } from 'react-native-nitro-image';
 import type { DeviceType, PermissionStatus } from 'react-native-vision-camera';
 
 /** Metres at a place in the portrait view, each way from 0 to 1. */
@@ -17,6 +18,8 @@ export const world = {
   cameras: ['wide-angle'] as DeviceType[],
   permission: 'authorized' as PermissionStatus,
   grantsPermission: true,
+  /** The order in which iOS happens to draw. */
+  drawnOrder: 'BGRA' as PixelFormat,
   headphones: false,
   systemVolume: 0.5,
   thermalState: 0,

@@ -104,3 +104,13 @@ describe.each(PLATFORMS)('a frame on %s', os => {
     expect(metresInCorners(picture)).toEqual([3, 1, 4, 2]);
   });
 });
+
+test.each(['RGBA', 'ARGB', 'ABGR'])(
+  'colours are right if iOS draws in %s',
+  async order => {
+    const { frame, world } = await capture('ios');
+    world.drawnOrder = order;
+    const { rgba } = await frame.resized({ width: 16, height: 16 });
+    expect([...rgba.subarray(0, 4)]).toEqual([32, 120, 250, 255]);
+  },
+);

@@ -10,7 +10,14 @@ import {
 import { thumbHashToBase64String, type Image } from 'react-native-nitro-image';
 
 import { depthGrid } from './depthGrid';
-import { imageOf, toPicture, withResized, withTurned } from './images';
+import {
+  imageToResize,
+  toPicture,
+  trueColourImage,
+  withImage,
+  withResized,
+  withTurned,
+} from './images';
 import { turnedSize, turnedVector, turnsToUpright } from './upright';
 import type { Capture, PictureCapture } from './worklets';
 
@@ -52,17 +59,20 @@ export class PhoneFrame implements Frame {
   }
 
   async resized(size: Size): Promise<Picture> {
-    const raw = await this.lend(image =>
+    const picture = this.held();
+    this.image ??= imageToResize(picture);
+    const raw = this.image.then(image =>
       withResized(image, turnedSize(size, this.turns), small =>
         withTurned(small, this.turns, upright => upright.toRawPixelDataAsync()),
       ),
     );
-    return toPicture(raw);
+    this.work.push(raw);
+    return toPicture(await raw, picture.blueFirst);
   }
 
   /** The whole frame, turned clockwise, for the text recogniser. */
   async jpegBase64(quarterTurns: number): Promise<string> {
-    const { buffer } = await this.lend(image =>
+    const { buffer } = await withImage(trueColourImage(this.held()), image =>
       withTurned(image, this.turns + quarterTurns, turned =>
         turned.toEncodedImageDataAsync('jpg', JPEG_QUALITY),
       ),
@@ -81,11 +91,8 @@ export class PhoneFrame implements Frame {
       .catch(() => undefined);
   }
 
-  private async lend<T>(use: (image: Image) => Promise<T>): Promise<T> {
+  private held(): PictureCapture {
     if (!this.picture) throw new Error('The frame has been released');
-    this.image ??= imageOf(this.picture);
-    const result = this.image.then(use);
-    this.work.push(result);
-    return result;
+    return this.picture;
   }
 }

@@ -3,6 +3,7 @@ import type { Picture, Size } from '@forefeel/shared';
 import {
   Images,
   type Image,
+  type PixelFormat,
   type RawPixelData,
 } from 'react-native-nitro-image';
 
@@ -10,14 +11,14 @@ import type { PictureCapture } from './worklets';
 
 const BYTES_PER_PIXEL = 4;
 
-/** Hands an image to `use`, and frees it afterwards. */
+/** Hands an image to `task`, and frees it afterwards. */
 export async function withImage<T>(
-  making: Promise<Image>,
-  use: (image: Image) => Promise<T>,
+  making: Image | Promise<Image>,
+  task: (image: Image) => Promise<T>,
 ): Promise<T> {
   const image = await making;
   try {
-    return await use(image);
+    return await task(image);
   } finally {
     image.dispose();
   }
@@ -32,18 +33,34 @@ function wholeRows({ buffer, bytesPerRow, height }: PictureCapture) {
 }
 
 /** The library knows no padding, so it is loaded as pixels and cropped off. */
-export function imageOf(capture: PictureCapture): Promise<Image> {
-  const { width, height, bytesPerRow, blueFirst } = capture;
+async function load(
+  capture: PictureCapture,
+  pixelFormat: PixelFormat,
+): Promise<Image> {
+  const { width, height, bytesPerRow } = capture;
   const paddedWidth = bytesPerRow / BYTES_PER_PIXEL;
-  const padded = Images.loadFromRawPixelDataAsync({
+  // The asynchronous call copies on this thread too, onto Android's small heap.
+  const padded = Images.loadFromRawPixelData({
     buffer: wholeRows(capture),
     width: paddedWidth,
     height,
-    pixelFormat: blueFirst ? 'BGRX' : 'RGBA',
+    pixelFormat,
   });
   return paddedWidth === width
     ? padded
     : withImage(padded, image => image.cropAsync(0, 0, width, height));
+}
+
+export function trueColourImage(capture: PictureCapture): Promise<Image> {
+  return load(capture, capture.blueFirst ? 'BGRX' : 'RGBA');
+}
+
+/**
+ * iOS draws blue first, as its camera does. Loaded with red and blue exchanged,
+ * a picture comes out of a resize as RGBA, and Hermes is spared every pixel.
+ */
+export function imageToResize(capture: PictureCapture): Promise<Image> {
+  return load(capture, capture.blueFirst ? 'RGBX' : 'RGBA');
 }
 
 /**
@@ -53,40 +70,41 @@ export function imageOf(capture: PictureCapture): Promise<Image> {
 export function withResized<T>(
   image: Image,
   size: Size,
-  use: (resized: Image) => Promise<T>,
+  task: (resized: Image) => Promise<T>,
 ): Promise<T> {
   const { width, height } = image;
   // Asked for the same size, Android hands back the same bitmap, not a copy.
-  if (width === size.width && height === size.height) return use(image);
+  if (width === size.width && height === size.height) return task(image);
   const step = image.resizeAsync(
     Math.max(size.width, Math.ceil(width / 2)),
     Math.max(size.height, Math.ceil(height / 2)),
   );
-  return withImage(step, nearer => withResized(nearer, size, use));
+  return withImage(step, nearer => withResized(nearer, size, task));
 }
 
 /** `turns` are clockwise quarter turns. */
 export function withTurned<T>(
   image: Image,
   turns: number,
-  use: (turned: Image) => Promise<T>,
+  task: (turned: Image) => Promise<T>,
 ): Promise<T> {
   const degrees = (turns % 4) * 90;
   return degrees
-    ? withImage(image.rotateAsync(degrees, false), use)
-    : use(image);
+    ? withImage(image.rotateAsync(degrees, false), task)
+    : task(image);
 }
 
-/** iOS chooses its own order of channels, which is mended in place. */
-export function toPicture(raw: RawPixelData): Picture {
+/** Pixels drawn from `imageToResize`. Any other order is mended in place. */
+export function toPicture(raw: RawPixelData, blueFirst: boolean): Picture {
   const { buffer, width, height, pixelFormat } = raw;
   if (pixelFormat.length !== BYTES_PER_PIXEL) {
     throw new Error(`Pixels in ${pixelFormat} order cannot be read`);
   }
   const rgba = new Uint8Array(buffer);
-  if (pixelFormat === 'RGBA') return { width, height, rgba };
+  const wanted = blueFirst ? 'BGR' : 'RGB';
+  if (pixelFormat === `${wanted}A`) return { width, height, rgba };
 
-  const [red, green, blue] = [...'RGB'].map(
+  const [red, green, blue] = [...wanted].map(
     channel => 8 * pixelFormat.indexOf(channel),
   );
   const pixels = new Int32Array(buffer);

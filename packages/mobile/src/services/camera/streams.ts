@@ -1,5 +1,6 @@
 // VisionCamera's picture and depth outputs. Each has a thread and a JavaScript
 // runtime of its own, so they are made once and lent to one session at a time.
+// A runtime is destroyed once nothing holds it, so each stream keeps its own.
 import type { Mode, Size } from '@forefeel/shared';
 import { Platform } from 'react-native';
 import {
@@ -7,6 +8,7 @@ import {
   VisionCamera,
   type CameraDepthFrameOutput,
   type CameraFrameOutput,
+  type RuntimeThread,
 } from 'react-native-vision-camera';
 import { provider } from 'react-native-vision-camera-worklets';
 import { createSynchronizable } from 'react-native-worklets';
@@ -32,6 +34,7 @@ const msPerTimestampUnit = () => (Platform.OS === 'ios' ? 1e3 : 1e-6);
 export class PictureStream {
   readonly output: CameraFrameOutput;
   readonly fps: number;
+  private readonly runtime: RuntimeThread;
   private readonly wantedFromMs = createSynchronizable(Infinity);
   private waiter: {
     resolve(picture: PictureCapture): void;
@@ -55,9 +58,8 @@ export class PictureStream {
       onPicture: picture => this.takeWaiter()?.resolve(picture),
       onFault: message => this.fail(new Error(message)),
     });
-    provider
-      .createRuntimeForThread(this.output.thread)
-      .setOnFrameCallback(this.output, worklet);
+    this.runtime = provider.createRuntimeForThread(this.output.thread);
+    this.runtime.setOnFrameCallback(this.output, worklet);
   }
 
   /** The next picture whose timestamp is at least `fromMs`. */
@@ -83,6 +85,7 @@ export class PictureStream {
 
 export class DepthStream {
   readonly output: CameraDepthFrameOutput;
+  private readonly runtime: RuntimeThread;
   private newest: Capture | null = null;
 
   constructor() {
@@ -95,12 +98,11 @@ export class DepthStream {
       dropFramesWhileBusy: true,
     });
     const keep = (metres: Capture) => void (this.newest = metres);
-    provider
-      .createRuntimeForThread(this.output.thread)
-      .setOnDepthFrameCallback(
-        this.output,
-        depthWorklet(keep, msPerTimestampUnit()),
-      );
+    this.runtime = provider.createRuntimeForThread(this.output.thread);
+    this.runtime.setOnDepthFrameCallback(
+      this.output,
+      depthWorklet(keep, msPerTimestampUnit()),
+    );
   }
 
   /** Depth of about that moment; null if the sensor has fallen silent. */
