@@ -8,19 +8,55 @@ import { layoutFaults } from './layoutFaults';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
-/** The buttons that lead from each screen to the next. */
-const TOUR = {
-  'Welcome, refused': ["Don't allow"],
-  'Three modes': ['Next'],
-  'Alert levels, playing': ['Next', 'Near'],
-  'Walking safely': ['Next'],
-  'Home without the camera': ['Finish'],
-  Walking: ['System settings', 'Allow the camera', 'Back to Forefeel'],
-  Describe: ['Describe'],
-  'Read Text': ['Read Text'],
-  Settings: ['Settings'],
-  'Sound Test': ['Sound Test'],
-};
+const LONG_TEXT =
+  'Prenez un comprimé matin et soir, avec un grand verre d’eau, pendant sept jours. Ne dépassez pas la dose. Tenir hors de la vue et de la portée des enfants, à l’abri de la chaleur et de la lumière. Lisez la notice avant usage.';
+
+/** Goes through a first launch, and stops at each screen with its name. */
+async function* tour(host: DrivenHost) {
+  yield 'Welcome';
+  await host.advance(4000);
+  await host.press("Don't allow");
+  yield 'Welcome, refused';
+  await host.press('Next');
+  yield 'Three modes';
+  await host.press('Next');
+  await host.press('Near');
+  yield 'Alert levels, playing';
+  await host.press('Next');
+  yield 'Walking safely';
+  await host.press('Finish');
+  yield 'Home without the camera';
+
+  await host.press('System settings');
+  await host.page.getByRole('switch', { name: 'Allow the camera' }).click();
+  await host.press('Back to Forefeel');
+  await host.advance(200);
+  yield 'Walking';
+  for (const mode of ['Describe', 'Read Text']) {
+    await host.press(mode);
+    yield mode;
+  }
+  await showInReadText(host, { text: LONG_TEXT, language: 'fr' });
+  yield 'Read Text, with long text';
+  await host.press('Show all text');
+  yield 'Read Text, with its text opened';
+
+  for (const screen of ['Settings', 'Sound Test']) {
+    await host.press(screen);
+    yield screen;
+  }
+  await showInReadText(host, { status: 'one that no screen expects' });
+  await host.phone.getByRole('button', { name: 'Restart' }).waitFor();
+  yield 'Crash';
+}
+
+async function showInReadText(host: DrivenHost, view: object): Promise<void> {
+  await host.page.evaluate(
+    fields => window.driver.host.core.get().readText.view.patch(fields),
+    view,
+  );
+  await host.advance(0);
+}
 
 async function faultsOn(host: DrivenHost, screen: string): Promise<string[]> {
   const { violations } = await host.page.evaluate(() =>
@@ -47,11 +83,8 @@ test.each([
     switches: { depthSensor: true, haptics: false },
   });
   await host.page.evaluate(axe.source);
-  const faults = await faultsOn(host, 'Welcome');
-  await host.advance(4000);
-  for (const [screen, buttons] of Object.entries(TOUR)) {
-    for (const name of buttons) await host.press(name);
-    if (screen === 'Walking') await host.advance(500);
+  const faults = [];
+  for await (const screen of tour(host)) {
     faults.push(...(await faultsOn(host, screen)));
   }
   expect(faults).toEqual([]);

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import type { DemoControls } from '../hooks/useAlertDemo';
 import { Icon } from './Icon';
-import { RowContent } from './RowContent';
-import { Touchable } from './Touchable';
+import { PressableRow } from './PressableRow';
 
 interface SampleRowProps {
   sample: Sample;
@@ -20,19 +19,13 @@ export function SampleRow({ sample, detail, demo, picture }: SampleRowProps) {
   const isPlaying = demo.playing === sample;
   const accent = isPlaying ? tones.primary.ink : colors.accent;
   return (
-    <Touchable
-      tone={isPlaying ? tones.primary : tones.plain}
-      aria-label={SAMPLE_NAMES[sample]}
-      accessibilityHint={detail}
+    <PressableRow
+      label={SAMPLE_NAMES[sample]}
+      detail={detail}
+      highlighted={isPlaying}
+      leading={picture(accent)}
+      trailing={<Icon name={isPlaying ? 'stop' : 'play'} color={accent} />}
       onPress={() => (isPlaying ? demo.stop() : demo.play([sample]))}
-    >
-      <RowContent
-        label={SAMPLE_NAMES[sample]}
-        detail={detail}
-        ink={isPlaying ? tones.primary.ink : undefined}
-        leading={picture(accent)}
-        trailing={<Icon name={isPlaying ? 'stop' : 'play'} color={accent} />}
-      />
-    </Touchable>
+    />
   );
 }

@@ -7,8 +7,9 @@ import {
   type Size,
 } from '@forefeel/shared';
 import type { Ref } from 'react';
-import { Pressable, StyleSheet, type View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PressableFace } from '../../components/PressableFace';
 import { spacing } from '../../theme/theme';
 import { ActiveTile } from './ActiveTile';
 import { IdleTile } from './IdleTile';
@@ -46,7 +47,7 @@ export function ModeButton({
     height: size.height - 2 * MARGIN.vertical,
   };
   return (
-    <Pressable
+    <PressableFace
       ref={ref}
       role="button"
       aria-label={MODE_NAMES[mode]}
@@ -55,18 +56,19 @@ export function ModeButton({
       // In a browser, a selected button is called pressed.
       aria-pressed={active}
       onPress={onPress}
-      style={styles.button}
       {...actions}
     >
-      {({ pressed }) => (
-        <ModeTile mode={mode} size={tileSize} pressed={pressed} />
+      {pressed => (
+        <View style={styles.face}>
+          <ModeTile mode={mode} size={tileSize} pressed={pressed} />
+        </View>
       )}
-    </Pressable>
+    </PressableFace>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  face: {
     paddingHorizontal: MARGIN.horizontal,
     paddingVertical: MARGIN.vertical,
   },

@@ -32,7 +32,7 @@ export function Tile({ tone, size, pressed, children }: TileProps) {
     borderColor: tone.outline,
   };
   return (
-    <View aria-hidden style={[styles.tile, surface]}>
+    <View style={[styles.tile, surface]}>
       <View style={[styles.room, roomIn(size)]}>{children}</View>
     </View>
   );

@@ -3,18 +3,21 @@ import { NO_TUTORIAL_SEEN, playOneTick, SAVE_FAILED } from '@forefeel/shared';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { PressableRow } from '../../components/PressableRow';
 import { Screen } from '../../components/Screen';
 import { useCore } from '../../context/CoreContext';
+import { useTheme } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
 import type { ScreenProps } from '../../navigation/types';
-import { ActionRow } from './ActionRow';
 import { StepperRow } from './StepperRow';
 import { SwitchRow } from './SwitchRow';
 import { useRatePreview } from './useRatePreview';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { alerts, onboarding, settings } = useCore();
+  const { colors } = useTheme();
   const settingsUnsaved = useObservable(settings.saveFailed);
   const onboardingUnsaved = useObservable(onboarding.saveFailed);
   const previewRate = useRatePreview();
@@ -45,10 +48,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           label="Spatial audio"
           detail="In headphones, ticks come from the obstacle's side"
         />
-        <ActionRow
+        <PressableRow
           label="Sound Test"
           detail="Hear and feel each alert"
-          icon="forward"
+          trailing={<Icon name="forward" color={colors.accent} />}
           onPress={() => navigation.navigate('SoundTest')}
         />
       </Card>
@@ -70,10 +73,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           label="Braille hello"
           detail="Tap out “hello” at launch"
         />
-        <ActionRow
+        <PressableRow
           label="Replay tutorials"
           detail="Each mode explains itself again, starting now"
-          icon="repeat"
+          trailing={<Icon name="repeat" color={colors.accent} />}
           onPress={replayTutorials}
         />
       </Card>

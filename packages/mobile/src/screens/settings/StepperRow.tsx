@@ -43,7 +43,7 @@ export function StepperRow({ setting, preview }: StepperRowProps) {
         accessible
         accessibilityRole="adjustable"
         aria-label={label}
-        aria-valuemin={0}
+        // Given a minimum too, TalkBack would add a meaningless percentage.
         aria-valuemax={steps.length - 1}
         aria-valuenow={index}
         aria-valuetext={steps[index].text}

@@ -1,9 +1,7 @@
 // A setting that is on or off. The whole row is the switch.
-import { RowContent } from '../../components/RowContent';
+import { PressableRow } from '../../components/PressableRow';
 import { Toggle } from '../../components/Toggle';
-import { Touchable } from '../../components/Touchable';
 import { useCore } from '../../context/CoreContext';
-import { useTheme } from '../../context/ThemeContext';
 import { useField } from '../../hooks/useObservable';
 
 interface SwitchRowProps {
@@ -14,18 +12,15 @@ interface SwitchRowProps {
 
 export function SwitchRow({ setting, label, detail }: SwitchRowProps) {
   const { settings } = useCore();
-  const { tones } = useTheme();
   const on = useField(settings, setting);
   return (
-    <Touchable
-      tone={tones.plain}
+    <PressableRow
       role="switch"
-      aria-label={label}
       aria-checked={on}
-      accessibilityHint={detail}
+      label={label}
+      detail={detail}
+      trailing={<Toggle on={on} />}
       onPress={() => settings.update({ [setting]: !on })}
-    >
-      <RowContent label={label} detail={detail} trailing={<Toggle on={on} />} />
-    </Touchable>
+    />
   );
 }
