@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 
 import type { Plugin } from 'vite';
 
-import { BROWSER_FILES } from './files';
+import { BROWSER_FILES } from './files.ts';
 
 export function serveTesseract(): Plugin {
   return {

@@ -2,8 +2,8 @@
 // on and that has not been heard.
 import { CUT_HOLD_MS, type Reading, type Track } from './agreement/Track';
 import { Tracker } from './agreement/Tracker';
-import { entriesInView, regroupedFrom } from './regrouping';
-import { contains, holdsPart } from './text/containment';
+import { isStillInView, regroupedFrom } from './regrouping';
+import { holdsPart, holdsWhole } from './text/containment';
 import { Passage } from './text/Passage';
 import { sameTextAs } from './text/similarity';
 import { speechParts } from './text/speechParts';
@@ -22,7 +22,7 @@ export class Reader {
   /** For a track that is to be read again, when that was asked. */
   private readonly askedAgainAtMs = new WeakMap<Track, number>();
   /** Worked out at most once a frame. */
-  private heardInView: TextEntry[] | null = null;
+  private cachedWordsInView: Set<string> | null = null;
 
   /**
    * Takes a frame's blocks, and says whether spoken text has come back into view.
@@ -34,7 +34,7 @@ export class Reader {
     askedAgainAtMs?: number,
   ): boolean {
     this.inView = this.tracker.follow(blocks, nowMs);
-    this.heardInView = null;
+    this.cachedWordsInView = null;
     let hasReturned = false;
     this.inView.forEach((track, index) => {
       if (askedAgainAtMs !== undefined)
@@ -89,6 +89,7 @@ export class Reader {
       this.recall(reading, track) ?? this.enqueue(reading, index, nowMs);
     const verdict = { passage: reading.passage, cut: reading.cut, entry };
     this.verdicts.set(track, verdict);
+    this.askedAgainAtMs.delete(track);
     return verdict;
   }
 
@@ -107,14 +108,20 @@ export class Reader {
       find(sameTextAs(passage)) ?? (cut && find(holdsPart(passage, cut)));
     if (match) return match;
 
-    this.heardInView ??= entriesInView(
+    return regroupedFrom(
       entries,
-      this.inView.map(each => each.passage),
+      passage,
+      entry =>
+        counts(entry) &&
+        isStillInView(entry.passage, this.wordsInView()) &&
+        !this.isIntactElsewhere(entry, track),
     );
-    const displaced = this.heardInView.filter(
-      entry => counts(entry) && !this.isIntactElsewhere(entry, track),
-    );
-    return regroupedFrom(displaced, passage);
+  }
+
+  private wordsInView(): Set<string> {
+    return (this.cachedWordsInView ??= new Set(
+      this.inView.flatMap(track => track.passage.words),
+    ));
   }
 
   /** Whether another block is still all of the entry, as "No exit" beside "Exit". */
@@ -134,13 +141,14 @@ export class Reader {
     index: number,
     nowMs: number,
   ): TextEntry {
+    const earlier = this.verdicts.get(this.inView[index])?.entry;
+    const isBegun =
+      earlier &&
+      (earlier.spokenAtMs !== null || earlier === this.memory.current);
     const entry: TextEntry = {
       passage,
       cut,
-      unsaid: unheardParts(
-        passage,
-        this.verdicts.get(this.inView[index])?.entry,
-      ),
+      unsaid: unheardParts(passage, isBegun ? earlier : undefined),
       neighbours: [this.inView[index - 1], this.inView[index + 1]]
         .map(track => track?.passage.text ?? '')
         .join('\n'),
@@ -158,10 +166,9 @@ export class Reader {
 /** Down a long page, leaves out the sentences heard while the block was cut. */
 function unheardParts(passage: Passage, earlier?: TextEntry): string[] {
   const parts = speechParts(passage);
-  // An entry has a language once its turn has come.
-  if (!earlier?.cut || !earlier.language) return parts;
+  if (!earlier?.cut) return parts;
   const first = parts.findIndex(
-    part => !contains(earlier.passage, new Passage(part)),
+    part => !holdsWhole(new Passage(part))(earlier.passage),
   );
   return parts.slice(Math.max(0, first));
 }

@@ -1,38 +1,33 @@
 // Knows heard text when the layout parts it differently: two blocks taken for
 // one, one for two, or a paragraph with a row lost in glare.
-import { contains } from './text/containment';
+import { holdsWhole } from './text/containment';
 import { isCritical } from './text/criticalWords';
 import type { Passage } from './text/Passage';
 import type { TextEntry } from './TextMemory';
 
 const MAX_MISSING_SHARE = 0.3;
 
-/** The entries whose words, and all of their critical ones, are in the view. */
-export function entriesInView(
-  entries: TextEntry[],
-  view: Passage[],
-): TextEntry[] {
-  const seen = new Set<string>();
-  view.forEach(({ words }) => words.forEach(word => seen.add(word)));
-  return entries.filter(({ passage: { words }, cut }) => {
-    let spare = MAX_MISSING_SHARE * words.length;
-    return (
-      !cut &&
-      words.every(word => seen.has(word) || --spare >= 0) &&
-      words.every(word => seen.has(word) || !isCritical(word))
-    );
-  });
+/** Whether most of a passage's words, and all its critical ones, are in view. */
+export function isStillInView({ words }: Passage, seen: Set<string>): boolean {
+  const missing = words.filter(word => !seen.has(word));
+  return (
+    missing.length <= MAX_MISSING_SHARE * words.length &&
+    !missing.some(isCritical)
+  );
 }
 
-/** One of the entries, if each row of the passage comes from one of them. */
+/** An entry, if each row of the passage comes from one that `mayHaveMoved`. */
 export function regroupedFrom(
   entries: TextEntry[],
   passage: Passage,
+  mayHaveMoved: (entry: TextEntry) => boolean,
 ): TextEntry | undefined {
-  if (entries.length === 0) return undefined;
   let source: TextEntry | undefined;
   for (const row of passage.rows) {
-    source = entries.find(entry => contains(entry.passage, row));
+    const holdsRow = holdsWhole(row);
+    source = entries.find(
+      entry => holdsRow(entry.passage) && mayHaveMoved(entry),
+    );
     if (!source) break;
   }
   return source;

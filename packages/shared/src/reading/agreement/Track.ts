@@ -5,12 +5,17 @@ import type { Passage } from '../text/Passage';
 import { consensus } from './consensus';
 
 const VOTING_FRAMES = 5;
+const QUORUM = 3;
+// A slow engine would lose a passing sign, and its frames share less of their blur.
+const SLOW_QUORUM = 2;
+const SLOW_FRAME_MS = 400;
 export const CUT_HOLD_MS = 1500;
 
 export type Reading = Pick<Block, 'passage' | 'cut'>;
 
 interface Sighting extends Reading {
   atMs: number;
+  frame: number;
 }
 
 export class Track {
@@ -27,20 +32,31 @@ export class Track {
     return this.sightings[0].atMs;
   }
 
-  add({ passage, cut }: Reading, atMs: number): void {
-    this.sightings.unshift({ passage, cut, atMs });
-    this.sightings.splice(VOTING_FRAMES);
+  /** `frame` counts the frames that have been read. */
+  add({ passage, cut }: Reading, atMs: number, frame: number): void {
+    this.sightings = this.sightings.filter(
+      old => frame - old.frame < VOTING_FRAMES,
+    );
+    this.sightings.unshift({ passage, cut, atMs, frame });
   }
 
   /** Null while frames disagree, and while a cut block may still grow. */
   agreed(): Reading | null {
-    const { cut, atMs } = this.sightings[0];
+    const { cut, atMs, frame } = this.sightings[0];
+    // A frame that cut some words off has no say on the whole block.
     const voters = this.sightings.filter(
-      sighting =>
-        !sighting.cut === !cut ||
-        sighting.passage.normalized === this.passage.normalized,
+      other =>
+        cut ||
+        !other.cut ||
+        other.passage.words.length >= this.passage.words.length,
     );
-    const passage = consensus(voters.map(voter => voter.passage));
+    const { frame: firstFrame, atMs: firstAtMs } = voters[voters.length - 1];
+    const steps = frame - firstFrame;
+    const isSlow = steps < QUORUM && atMs - firstAtMs >= steps * SLOW_FRAME_MS;
+    const passage = consensus(
+      voters.map(voter => voter.passage),
+      isSlow ? SLOW_QUORUM : QUORUM,
+    );
     if (!passage) return null;
     if (!cut) {
       this.fullest = null;
@@ -53,7 +69,7 @@ export class Track {
       (known.normalized === passage.normalized ||
         holdsPart(passage, cut)(known));
     if (!this.fullest || !isNothingNew) {
-      this.fullest = { passage, cut, atMs: voters[1].atMs };
+      this.fullest = { ...voters[1], passage, cut };
     }
     // The vote lags, so the newest frame may already show more.
     const isGrowing =

@@ -8,6 +8,7 @@ const GONE_AFTER_FRAMES = 2;
 
 export class Tracker {
   private tracks: Track[] = [];
+  private frames = 0;
   private readonly frameTimesMs: number[] = [];
 
   /** Whether something last seen then has been in view ever since. */
@@ -20,6 +21,7 @@ export class Tracker {
 
   /** The track of each block, in the same order. */
   follow(blocks: readonly Reading[], nowMs: number): Track[] {
+    this.frames++;
     this.frameTimesMs.unshift(nowMs);
     this.frameTimesMs.splice(GONE_AFTER_FRAMES + 1);
     this.tracks = this.tracks.filter(track => this.isRecent(track.seenAtMs));
@@ -27,7 +29,7 @@ export class Tracker {
     return blocks.map(block => {
       const track = pairs.get(block) ?? new Track();
       if (!pairs.has(block)) this.tracks.push(track);
-      track.add(block, nowMs);
+      track.add(block, nowMs, this.frames);
       return track;
     });
   }

@@ -7,8 +7,7 @@ import { Passage } from '../text/Passage';
 // A reading further than this from the newest is of some other text.
 const MAX_DISPUTED_SHARE = 0.4;
 const MIN_DISPUTED_WORDS = 2;
-// With this many readings, a few ordinary words may go without a majority.
-const LENIENT_FROM_READINGS = 4;
+// This share of a block's ordinary words may fall one vote short.
 const UNDECIDED_SHARE = 0.1;
 
 /** Words `from` up to `to` of a reading. */
@@ -23,6 +22,12 @@ interface Choice {
  * words; even slots are the gaps around them, where it may have missed one.
  */
 type Ballot = Map<number, Choice>;
+
+interface Candidate {
+  key: string;
+  choice: Choice;
+  backers: Ballot[];
+}
 
 const wordsOf = ({ reading, from, to }: Choice) =>
   reading.words.slice(from, to);
@@ -47,7 +52,7 @@ function ballotOf(reading: Passage, newest: Passage): Ballot | [] {
 /** The slot's candidates with their backers, the most backed first. */
 function count(slot: number, ballots: Ballot[], newest: Passage) {
   const own = { reading: newest, from: slot >> 1, to: (slot + 1) >> 1 };
-  const candidates: { key: string; choice: Choice; backers: Ballot[] }[] = [];
+  const candidates: Candidate[] = [];
   for (const ballot of ballots) {
     const choice = ballot.get(slot) ?? own;
     const key = wordsOf(choice).join(' ');
@@ -59,47 +64,59 @@ function count(slot: number, ballots: Ballot[], newest: Passage) {
 }
 
 function corrected(newest: Passage, corrections: Ballot): Passage {
-  const spellings = new Map<Passage, string[]>();
-  const spell = (reading: Passage) => {
-    const known = spellings.get(reading) ?? reading.spellings();
-    spellings.set(reading, known);
-    return known;
-  };
-  const words = [...spell(newest), ''];
+  const words = newest.spellings.concat('');
   // From the last slot back, so that a gap's words go before a corrected word.
   for (const [slot, choice] of [...corrections].sort((a, b) => b[0] - a[0])) {
-    const text = spell(choice.reading).slice(choice.from, choice.to).join('');
+    const text = choice.reading.spellings
+      .slice(choice.from, choice.to)
+      .join('');
     words[slot >> 1] = slot % 2 ? text : text + words[slot >> 1];
   }
   return new Passage(words.join('').trim());
 }
 
-/** `readings` has the newest first. Null until a majority backs each word. */
-export function consensus(readings: Passage[]): Passage | null {
-  const [newest] = readings;
-  const ballots = readings.flatMap(reading => ballotOf(reading, newest));
-  if (ballots.length < 2) return null;
+/**
+ * Whether the winners were really seen together. Otherwise the votes could make
+ * up a dose from two labels, or lose a word that frames had run into the next.
+ */
+function areWitnessed(
+  winners: Map<number, Candidate>,
+  ballots: Ballot[],
+): boolean {
+  const backs = (slots: number[]) => (ballot: Ballot) =>
+    slots.every(slot => winners.get(slot)?.backers.includes(ballot) ?? true);
+  const vital: number[] = [];
+  for (const [slot, { key, choice }] of winners) {
+    const around = [slot - 2, slot - 1, slot, slot + 1, slot + 2];
+    if (key === '' && !ballots.some(backs(around))) return false;
+    if (key === '' || wordsOf(choice).some(isCritical)) vital.push(slot);
+  }
+  return ballots.some(backs(vital));
+}
 
+/** `readings` has the newest first. Null until a quorum backs each word. */
+export function consensus(readings: Passage[], quorum: number): Passage | null {
+  if (readings.length < quorum) return null;
+  const newest = readings[0];
+  const ballots = readings.flatMap(reading => ballotOf(reading, newest));
+  if (ballots.length < quorum) return null;
+
+  const winners = new Map<number, Candidate>();
   const corrections: Ballot = new Map();
-  let undecided = 0;
-  // One frame must have seen all the critical words together, or the votes
-  // could make up a dose from two labels.
-  let witnesses = ballots;
+  let spare =
+    ballots.length > quorum ? UNDECIDED_SHARE * newest.words.length : 0;
   for (const slot of new Set(ballots.flatMap(ballot => [...ballot.keys()]))) {
     const candidates = count(slot, ballots, newest);
-    const { choice, backers, key } = candidates[0];
-    if (backers.length * 2 <= ballots.length) {
-      const isForgiven =
-        ballots.length >= LENIENT_FROM_READINGS &&
-        ++undecided <= UNDECIDED_SHARE * newest.words.length &&
-        !candidates.some(each => wordsOf(each.choice).some(isCritical));
-      if (!isForgiven) return null;
-    }
-    if (key === '' || wordsOf(choice).some(isCritical)) {
-      witnesses = witnesses.filter(ballot => backers.includes(ballot));
-    }
-    if (choice.reading !== newest) corrections.set(slot, choice);
+    const winner = candidates[0];
+    const isDecided =
+      winner.backers.length >= quorum ||
+      (winner.backers.length >= quorum - 1 &&
+        --spare >= 0 &&
+        !candidates.some(each => wordsOf(each.choice).some(isCritical)));
+    if (!isDecided) return null;
+    winners.set(slot, winner);
+    if (winner.choice.reading !== newest) corrections.set(slot, winner.choice);
   }
-  if (witnesses.length === 0) return null;
-  return corrections.size > 0 ? corrected(newest, corrections) : newest;
+  if (corrections.size === 0) return newest;
+  return areWitnessed(winners, ballots) ? corrected(newest, corrections) : null;
 }

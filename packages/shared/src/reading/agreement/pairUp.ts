@@ -1,6 +1,6 @@
 // Finds which of a frame's blocks is which of those seen before. It goes by their
 // words, since a hand-held camera may move any distance between two readings.
-import type { Passage } from '../text/Passage';
+import { pairsOf, type Passage } from '../text/Passage';
 
 const MIN_SHARED_CLUES = 0.25;
 const MAX_SHORT_WORDS = 6;
@@ -13,7 +13,7 @@ interface HasPassage {
 
 /** Pairs of words, and in a short text the ends of each word too. */
 function cluesOf({ words }: Passage): string[] {
-  const clues = words.slice(1).map((word, index) => words[index] + word);
+  const clues = pairsOf(words);
   if (words.length > MAX_SHORT_WORDS) return clues;
   for (const word of words)
     clues.push(`<${word.slice(0, 2)}`, `${word.slice(-2)}>`);
@@ -60,7 +60,11 @@ export function pairUp<New extends HasPassage, Old extends HasPassage>(
     });
     shared.forEach((count, old) => {
       const share = count / Math.max(clues.length, old.passage.words.length);
-      if (share >= MIN_SHARED_CLUES) offers.push({ item, old, share });
+      if (
+        count >=
+        MIN_SHARED_CLUES * Math.min(clues.length, old.passage.words.length)
+      )
+        offers.push({ item, old, share });
     });
   }
   offers.sort((a, b) => b.share - a.share);

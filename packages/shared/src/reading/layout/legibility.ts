@@ -11,8 +11,8 @@ import {
 } from '../text/characters';
 
 const MIN_CHARACTERS = 2;
-// Apple Vision gives 0.3, 0.5 or 1, so this passes all but its lowest.
-const MIN_CONFIDENCE = 0.4;
+// Apple Vision gives 0.3, 0.5 or 1, and 0.3 even to good Chinese, Japanese or Korean.
+const MIN_CONFIDENCE = { usual: 0.4, eastAsian: 0.29 };
 const MAX_STRAY_SHARE = 0.34;
 const WELL_READ = { characters: 4, share: 0.6, confidence: 0.8 };
 
@@ -28,10 +28,19 @@ const WORD_LIKE = new RegExp(
   'g',
 );
 
+const EAST_ASIAN = new RegExp(`[${UNSPACED}${HANGUL}]{2}`);
+
+function isConfident(text: string, confidence: number): boolean {
+  return (
+    confidence >= MIN_CONFIDENCE.usual ||
+    (confidence >= MIN_CONFIDENCE.eastAsian && EAST_ASIAN.test(text))
+  );
+}
+
 /** Judges a whole block: a doubtful line inside a good one may be the "not". */
 export function isLegible(text: string, confidence: number): boolean {
   return (
-    confidence >= MIN_CONFIDENCE &&
+    isConfident(text, confidence) &&
     ENOUGH_CHARACTERS.test(text) &&
     countMatched(text, STRAY) <= MAX_STRAY_SHARE * text.length &&
     !PATTERN.test(text)
@@ -48,8 +57,9 @@ export interface Quality {
 export function qualityOf(lines: readonly TextLine[]): Quality {
   let [score, inWords, characters] = [0, 0, 0];
   for (const { text, confidence } of lines) {
-    const count =
-      confidence >= MIN_CONFIDENCE ? countMatched(text, WORD_LIKE) : 0;
+    const count = isConfident(text, confidence)
+      ? countMatched(text, WORD_LIKE)
+      : 0;
     score += count * confidence;
     inWords += count;
     characters += text.length >= MIN_CHARACTERS ? text.length : 0;

@@ -11,12 +11,18 @@ const WORD = new RegExp(
   'g',
 );
 
+export function pairsOf(words: string[]): string[] {
+  return words.slice(1).map((word, index) => words[index] + word);
+}
+
 export class Passage {
   /** In lower case, with white space collapsed and one kind of apostrophe. */
   readonly normalized: string;
   private cachedWords: string[] | null = null;
+  private cachedSpellings: string[] | null = null;
+  private cachedPairs: Set<string> | null = null;
 
-  /** `text` is as it was recognised, with a line break between rows. */
+  /** `text` is as it was recognised, with single spaces, and a line break between rows. */
   constructor(readonly text: string) {
     this.normalized = text
       .toLowerCase()
@@ -30,16 +36,20 @@ export class Passage {
     return (this.cachedWords ??= this.normalized.match(WORD) ?? []);
   }
 
+  /** Each word run together with the next: few of these recur in another text. */
+  get pairs(): Set<string> {
+    return (this.cachedPairs ??= new Set(pairsOf(this.words)));
+  }
+
   get rows(): Passage[] {
     return this.text.split('\n').map(row => new Passage(row));
   }
 
   /** For each word, its share of the original text, up to the next word. */
-  spellings(): string[] {
-    const text = `${this.text} `;
-    const starts = [...text.matchAll(WORD)].map(match => match.index);
-    return starts.map((start, index) =>
-      text.slice(index === 0 ? 0 : start, starts[index + 1]),
-    );
+  get spellings(): string[] {
+    if (this.cachedSpellings) return this.cachedSpellings;
+    const parts = `${this.text} `.replace(WORD, '\t$&').split('\t');
+    parts.splice(0, 2, parts.slice(0, 2).join(''));
+    return (this.cachedSpellings = parts);
   }
 }

@@ -1,6 +1,6 @@
 // Whether a text, perhaps cut by the frame's edge, is a part of another.
-import type { Passage } from './Passage';
-import { isSameWord, sharesLandmark } from './similarity';
+import { pairsOf, type Passage } from './Passage';
+import { isSameWord, sharesPairs } from './similarity';
 
 /** Which ends of a row may go on outside the frame. */
 export interface OpenEnds {
@@ -17,9 +17,9 @@ const CLOSED: OpenEnds = { start: false, end: false };
 const OPEN: OpenEnds = { start: true, end: true };
 
 // Half a letter is often read as another, so the outermost one proves nothing.
-// A digit is taken at its word: "Platform 2" is no part of "Platform 1".
-const lessFirstLetter = (word: string) => word.replace(/^\D/, '');
-const lessLastLetter = (word: string) => word.replace(/\D$/, '');
+// A digit or a lone letter is believed: "Vitamin D" is no part of "Vitamin C".
+const lessFirstLetter = (word: string) => word.replace(/^\D(?=.)/, '');
+const lessLastLetter = (word: string) => word.replace(/(.)\D$/, '$1');
 
 /** The run's words, less any letter at an open end. */
 function trusted({ words, start, end }: Run): Run {
@@ -50,9 +50,15 @@ function holdsRun(whole: string[], { words, start, end }: Run): boolean {
   return false;
 }
 
-/** Whether all of `part` is in `whole`, unbroken. */
-export function contains(whole: Passage, part: Passage): boolean {
-  return holdsRun(whole.words, { words: part.words, ...CLOSED });
+/** A test for holding all of a passage, unbroken. */
+export function holdsWhole({ words }: Passage): (whole: Passage) => boolean {
+  const run = { words, ...CLOSED };
+  const pairs = pairsOf(words);
+  const mayHold = (whole: Passage) =>
+    pairs.length > 2
+      ? whole.pairs.has(pairs[0]) || whole.pairs.has(pairs[pairs.length - 1])
+      : words.some(word => whole.normalized.includes(word));
+  return whole => mayHold(whole) && holdsRun(whole.words, run);
 }
 
 /** A test for holding all that can be seen of a cut block. */
@@ -72,7 +78,15 @@ export function holdsPart(
     }
   });
   const runs = joined.map(trusted);
-  const mayHold = sharesLandmark(runs.flatMap(run => run.words));
+  const mayHold = sharesPairs(
+    runs.flatMap(run => pairsOf(run.words.slice(1, -1))),
+  );
+  const longest = runs
+    .flatMap(run => run.words)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, 2);
   return whole =>
-    mayHold(whole) && runs.every(run => holdsRun(whole.words, run));
+    mayHold(whole) &&
+    longest.some(word => whole.normalized.includes(word)) &&
+    runs.every(run => holdsRun(whole.words, run));
 }

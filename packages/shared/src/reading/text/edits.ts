@@ -18,20 +18,20 @@ interface Path {
   previous: Path | null;
 }
 
-const equal = (a: string, b: string) => a === b;
-
 /** The fewest edits, in order, or null if more than `limit` are needed. */
 export function editsBetween(
   a: ArrayLike<string>,
   b: ArrayLike<string>,
   limit: number,
-  same = equal,
+  alike?: (a: string, b: string) => boolean,
 ): Edit[] | null {
   const goal = b.length - a.length;
+  if (Math.abs(goal) > limit) return null;
   // The furthest path on each diagonal, which is the second index less the first.
-  let paths = new Map<number, Path>();
+  // After `count` edits, diagonal -count is at index 0.
+  let paths: (Path | undefined)[] = [];
   for (let count = 0; count <= limit; count++) {
-    const further = new Map<number, Path>();
+    const further: typeof paths = [];
     const spare = limit - count;
     const last = Math.min(count, goal + spare);
     for (
@@ -39,29 +39,32 @@ export function editsBetween(
       diagonal <= last;
       diagonal++
     ) {
+      const end = Math.min(a.length, b.length - diagonal);
       let first = count === 0 ? 0 : -1;
       let previous: Path | null = null;
-      for (const shift of [0, -1, 1]) {
-        const path = paths.get(diagonal + shift);
+      for (let shift = -1; shift <= 1; shift++) {
+        const index = diagonal + shift + count - 1;
+        const path = index < 0 ? undefined : paths[index];
         if (!path) continue;
         const reach = shift === -1 ? path.first : path.first + 1;
+        // A substitution wins a tie.
         if (
-          reach > first &&
-          reach <= a.length &&
-          reach + diagonal <= b.length
+          reach <= end &&
+          (reach > first || (reach === first && shift === 0))
         ) {
           first = reach;
           previous = path;
         }
       }
       if (first < 0) continue;
-      const end = Math.min(a.length, b.length - diagonal);
-      while (first < end && same(a[first], b[first + diagonal])) first++;
+      for (; first < end; first++) {
+        const other = b[first + diagonal];
+        if (a[first] !== other && !alike?.(a[first], other)) break;
+      }
       const path = { first, second: first + diagonal, previous };
       if (diagonal === goal && first === end) return editsAlong(path, a, b);
-      further.set(diagonal, path);
+      further[diagonal + count] = path;
     }
-    if (further.size === 0) return null;
     paths = further;
   }
   return null;

@@ -2,12 +2,11 @@
 // a different number, unit or negation.
 import { areOpposites, isCritical, isGoverning } from './criticalWords';
 import { editsBetween } from './edits';
-import type { Passage } from './Passage';
+import { pairsOf, type Passage } from './Passage';
 
 const SIMILAR_PERCENT = 90;
 const MIN_FORGIVEN_LETTERS = 5;
-const LANDMARKS = 4;
-const LANDMARKS_FROM_WORDS = 10;
+const PROBE = { pairs: 12, hits: 2 };
 
 function allowedEdits(a: number, b: number): number {
   return Math.floor(((a > b ? a : b) * (100 - SIMILAR_PERCENT)) / 100);
@@ -27,12 +26,20 @@ export function isSameWord(a: string, b: string): boolean {
   );
 }
 
-/** A quick first test: whether a passage holds any of the longest words. */
-export function sharesLandmark(words: string[]): (other: Passage) => boolean {
-  const landmarks = [...new Set(words)]
-    .sort((a, b) => b.length - a.length)
-    .slice(0, LANDMARKS);
-  return other => landmarks.some(word => other.normalized.includes(word));
+/**
+ * A quick test that spares the edit distance for unrelated texts: whether a
+ * passage has a few of a sample of these word pairs. Too few to sample, and all pass.
+ */
+export function sharesPairs(pairs: string[]): (other: Passage) => boolean {
+  if (pairs.length < PROBE.pairs) return () => true;
+  const step = Math.floor(pairs.length / PROBE.pairs);
+  return ({ pairs: known }) => {
+    let hits = 0;
+    for (let index = 0; index < pairs.length; index += step) {
+      if (known.has(pairs[index]) && ++hits === PROBE.hits) return true;
+    }
+    return false;
+  };
 }
 
 function matters(words: string[], index: number): boolean {
@@ -58,8 +65,7 @@ function haveSameWords(a: string[], b: string[]): boolean {
 /** A test for being at least 90% like the passage, by words and by characters. */
 export function sameTextAs(passage: Passage): (other: Passage) => boolean {
   const { normalized, words } = passage;
-  const mayMatch =
-    words.length >= LANDMARKS_FROM_WORDS ? sharesLandmark(words) : () => true;
+  const mayMatch = sharesPairs(pairsOf(words));
   return other => {
     const limit = allowedEdits(normalized.length, other.normalized.length);
     return (
