@@ -174,6 +174,6 @@ test('the webcam says why it cannot be used, and is off in the background', asyn
   await host.advance(100);
   expect(await active()).toEqual([false, true]);
   expect(await page.evaluate(() => window.driver.host.camera.shot.height)).toBe(
-    720,
+    360,
   );
 });

@@ -102,6 +102,9 @@ export class HostCamera extends ManualCamera {
       source.switchOff?.();
       return null;
     }
-    return this.system.switches.lensCovered.get() ? COVERED : source.shoot();
+    if (this.system.switches.lensCovered.get()) return COVERED;
+    return source.shoot(
+      Boolean(this.run?.waiter && this.run.mode !== 'walking'),
+    );
   }
 }

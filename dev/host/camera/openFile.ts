@@ -52,8 +52,8 @@ async function openVideo(file: File): Promise<Source> {
   return {
     kind: 'file',
     name: file.name,
-    shoot: async () =>
-      video.error ? refuse(file, DAMAGED) : shootVideo(video),
+    shoot: async needsDetail =>
+      video.error ? refuse(file, DAMAGED) : shootVideo(video, needsDetail),
     close,
   };
 }

@@ -35,13 +35,13 @@ export async function openWebcam(): Promise<Source> {
   return {
     kind: 'webcam',
     name: 'Webcam',
-    async shoot() {
+    async shoot(needsDetail) {
       const { track, video } = await (webcam ??= switchOn());
       // The video would go on showing its last frame.
       if (track.readyState === 'ended' || track.muted) {
         throw failure('it has stopped');
       }
-      return shootVideo(video);
+      return shootVideo(video, needsDetail);
     },
     switchOff,
     close: switchOff,

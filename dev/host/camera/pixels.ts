@@ -3,7 +3,7 @@ import type { Picture, Size } from '@forefeel/shared';
 
 import type { Shot } from './source';
 
-const PREVIEW_SIDE = 640;
+export const PREVIEW_SIDE = 640;
 
 /** Setting a canvas's size makes it anew, even if the size is the same. */
 export function setSize(canvas: Size, { width, height }: Size): void {
@@ -59,7 +59,8 @@ export function within({ width, height }: Size, side: number): Size {
 
 /** A shot by a camera that tells nothing of its lens, its tilt or depth. */
 export function plainShot(picture: Picture): Shot {
-  const preview = stretched(picture, within(picture, PREVIEW_SIDE));
+  const small = within(picture, PREVIEW_SIDE);
+  const preview = fitsIn(picture, small) ? picture : stretched(picture, small);
   return {
     width: picture.width,
     height: picture.height,

@@ -11,7 +11,7 @@ export interface Source {
   kind: 'walk' | 'webcam' | 'file';
   name: string;
   /** Rejects with a message for the visitor when there is no picture. */
-  shoot(): Promise<Shot>;
+  shoot(needsDetail: boolean): Promise<Shot>;
   /** A source that has this is on only while the app has its camera open. */
   switchOff?(): void;
   close?(): void;

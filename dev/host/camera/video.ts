@@ -1,5 +1,5 @@
 // Shots from a playing video, for the webcam and for video files.
-import { pictureOf, plainShot, within } from './pixels';
+import { pictureOf, plainShot, PREVIEW_SIDE, within } from './pixels';
 import type { Shot } from './source';
 
 const LONGEST_SIDE = 1280;
@@ -13,7 +13,11 @@ export async function playVideo(
   return video;
 }
 
-export function shootVideo(video: HTMLVideoElement): Shot {
+export function shootVideo(
+  video: HTMLVideoElement,
+  needsDetail: boolean,
+): Shot {
+  const side = needsDetail ? LONGEST_SIDE : PREVIEW_SIDE;
   const size = { width: video.videoWidth, height: video.videoHeight };
-  return plainShot(pictureOf(video, within(size, LONGEST_SIDE)));
+  return plainShot(pictureOf(video, within(size, side)));
 }

@@ -35,6 +35,8 @@
 
 .panel {
   grid-area: panel;
+  align-self: start;
+  min-height: min(100vh - 7.5rem, 49rem);
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 25rem), 1fr));
   gap: 1rem;
