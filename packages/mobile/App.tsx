@@ -8,28 +8,20 @@ import { ThemeProvider } from './src/context/ThemeContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { CrashBoundary } from './src/screens/crash';
 import type { AppServices } from './src/services/types';
-import type { ColorScheme } from './src/theme/theme';
 
 interface AppProps {
   services: AppServices;
   /** Enlarges text beyond the system's own setting. */
   textScale?: number;
-  /** Takes the place of the system's choice. */
-  colorScheme?: ColorScheme;
   /** Lets the caller watch the core. It must keep its identity. */
   onLaunch?: (core: Core) => void;
 }
 
-export default function App({
-  services,
-  textScale = 1,
-  colorScheme,
-  onLaunch,
-}: AppProps) {
+export default function App({ services, textScale = 1, onLaunch }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <ThemeProvider textScale={textScale} colorScheme={colorScheme}>
+        <ThemeProvider textScale={textScale}>
           <CoreProvider services={services} onLaunch={onLaunch}>
             <CrashBoundary>
               <AppNavigator />

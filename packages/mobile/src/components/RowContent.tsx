@@ -7,7 +7,7 @@ import { useTheme } from '../context/ThemeContext';
 import { sizes, spacing } from '../theme/theme';
 import { AppText } from './AppText';
 
-interface RowContentProps {
+export interface RowContentProps {
   label?: string;
   /** Stands in smaller type under a label, or as body text without one. */
   detail?: string;

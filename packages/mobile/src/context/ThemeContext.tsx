@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 
-import { palettes, type ColorScheme, type Palette } from '../theme/theme';
+import { palettes, type Palette } from '../theme/theme';
 
 const LARGE_TEXT_FROM = 1.3;
 
@@ -25,17 +25,11 @@ const ThemeContext = createContext<Theme | null>(null);
 
 interface ThemeProviderProps {
   textScale: number;
-  colorScheme?: ColorScheme;
   children: ReactNode;
 }
 
-export function ThemeProvider({
-  textScale,
-  colorScheme,
-  children,
-}: ThemeProviderProps) {
-  const systemScheme = useColorScheme();
-  const isDark = (colorScheme ?? systemScheme) === 'dark';
+export function ThemeProvider({ textScale, children }: ThemeProviderProps) {
+  const isDark = useColorScheme() === 'dark';
   const scale = useWindowDimensions().fontScale * textScale;
   const theme = useMemo(
     () => ({

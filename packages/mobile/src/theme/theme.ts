@@ -19,6 +19,7 @@ export const typography = {
   title: { fontSize: 34, fontFamily: fonts.bold, maxScale: 1.7 },
   heading: { fontSize: 24, fontFamily: fonts.bold, maxScale: 2 },
   label: { fontSize: 21, fontFamily: fonts.bold, maxScale: 2.3 },
+  passage: { fontSize: 25, fontFamily: fonts.regular, maxScale: 2 },
   body: { fontSize: 20, fontFamily: fonts.regular, maxScale: 2.4 },
   detail: { fontSize: 17, fontFamily: fonts.regular, maxScale: 2.6 },
 };
@@ -97,7 +98,7 @@ const dark: Palette = {
     mutedText: '#CBD2DF',
     accent: '#A8CBFF',
     hairline: '#414A5C',
-    dimmer: '#0B0E149E',
+    dimmer: '#0B0E1485',
   },
   tones: {
     plain: {
@@ -130,5 +131,3 @@ const dark: Palette = {
 };
 
 export const palettes = { light, dark };
-
-export type ColorScheme = keyof typeof palettes;

@@ -89,7 +89,7 @@ export function ModeControls({ mode, actions }: ModeControlsProps) {
         <>
           {repeatButton(() => readText.repeat())}
           {language && (
-            <View accessible {...actions}>
+            <View accessible style={styles.language} {...actions}>
               <AppText variant="label" maxScale={BAR_MAX_SCALE}>
                 {languageName(language)}
               </AppText>
@@ -101,6 +101,7 @@ export function ModeControls({ mode, actions }: ModeControlsProps) {
 }
 
 const styles = StyleSheet.create({
+  language: { marginLeft: spacing.xs },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,8 @@ import { useTheme } from '../../context/ThemeContext';
 import { LEADING, radius, sizes, spacing, typography } from '../../theme/theme';
 import type { ModeActions } from './useModeActions';
 
-const LINE_PT = typography.body.fontSize * LEADING;
+/** With room for four lines of it, the text is set larger than body text. */
+const ROOMY_FROM_PT = 4 * typography.passage.fontSize * LEADING;
 
 interface StripTextProps {
   text: string;
@@ -28,17 +29,20 @@ export function StripText({
   expanded,
   onExpand,
 }: StripTextProps) {
-  const { colors, scale, tones } = useTheme();
+  const { colors, largeText, scale, tones } = useTheme();
   const scroller = useRef<ScrollView>(null);
-  const [roomPt, setRoomPt] = useState(LINE_PT);
+  const [roomPt, setRoomPt] = useState(sizes.target);
   const [textPt, setTextPt] = useState(0);
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [text]);
 
+  const variant = roomPt >= ROOMY_FROM_PT && !largeText ? 'passage' : 'body';
+  const type = typography[variant];
+  const normalLinePt = type.fontSize * LEADING;
   // Only whole lines are in view, and text stops growing when two fill the room.
-  const maxScale = clamp(roomPt / (2 * LINE_PT), 1, typography.body.maxScale);
-  const linePt = LINE_PT * Math.min(scale, maxScale);
+  const maxScale = clamp(roomPt / (2 * normalLinePt), 1, type.maxScale);
+  const linePt = normalLinePt * Math.min(scale, maxScale);
   const viewPt = Math.max(1, Math.floor((roomPt + 1) / linePt)) * linePt;
   const overflows = textPt - viewPt > linePt / 2;
 
@@ -60,7 +64,9 @@ export function StripText({
           style={styles.grow}
           {...actions}
         >
-          <AppText maxScale={maxScale}>{text}</AppText>
+          <AppText variant={variant} maxScale={maxScale}>
+            {text}
+          </AppText>
         </Pressable>
       </ScrollView>
       {(overflows || expanded) && (

@@ -111,8 +111,8 @@ export const ADVICE = {
   alertsOff: 'Raise the volume, or Haptic strength in Settings.',
   walking: (screenReaderOn: boolean) =>
     screenReaderOn
-      ? 'Double-tap Walking to hear the distance.'
-      : 'Tap Walking to hear the distance.\nSwipe to change mode.',
+      ? 'Double-tap Walking for the distance.'
+      : 'Tap Walking for the distance.\nSwipe to change mode.',
   describe: 'Point, then tap Describe.\nAuto describes each new view.',
   readText: 'Point at a sign, a label or a page, and move slowly.',
   readTextFailed: 'If this lasts, change mode and come back.',

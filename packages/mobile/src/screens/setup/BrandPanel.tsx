@@ -7,7 +7,7 @@ import { LevelMeter } from '../../components/LevelMeter';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, spacing } from '../../theme/theme';
 
-const MIN_HEIGHT = 140;
+const MIN_HEIGHT = 168;
 const MARK_SHARE = 0.4;
 
 export function BrandPanel() {
