@@ -35,7 +35,9 @@ export class RequestSearch {
   accept(page: Page): boolean {
     const isIncumbent = isSame(this.request, this.lastGood);
     const score = page.score * (isIncumbent ? INCUMBENT_ADVANTAGE : 1);
-    if (page.wellRead && score > (this.survey?.bestScore ?? 0)) {
+    const scoreToBeat =
+      this.survey?.bestScore ?? (isIncumbent ? 0 : MIN_RIVAL_SCORE);
+    if (page.wellRead && score >= scoreToBeat) {
       this.settleOn(page);
       return true;
     }

@@ -7,14 +7,13 @@ import { signLanguages } from './signWords';
 
 const SAMPLE_LENGTH = 300;
 const SENTENCE_WORDS = 7;
-// As shares of the best fit: franc-min's answer stands unless eld rates it below
-// the first, and languages above the second cannot be told apart.
+// franc-min's answer stands unless eld rates it below this share of its best fit.
 const SENTENCE_SHARE = 0.9;
-const CLOSE_SHARE = 0.8;
-// Below this the words are likely a name, which belongs to no language.
-const MIN_FIT = 1;
+// Under `minFit` the words are likely a name, which belongs to no language. Those
+// languages over `closeShare` of the best fit cannot be told apart.
+const USUAL = { minFit: 1.2, closeShare: 0.8 };
 // A lone word, or a label whose numbers would be lost in a foreign voice.
-const MIN_RISKY_FIT = 2.2;
+const RISKY = { minFit: 2.5, closeShare: 0.6 };
 const MIN_WORD_LETTERS = 3;
 
 const HAS_KANA = new RegExp(`[${KANA}]`);
@@ -39,11 +38,11 @@ function candidates(text: string, deviceBase: string): string[] | null {
   const isRisky =
     words.filter(word => word.length >= MIN_WORD_LETTERS).length < 2 ||
     (!isSentence && /\d/.test(text));
-  const isSure = best >= (isRisky ? MIN_RISKY_FIT : MIN_FIT);
+  const { minFit, closeShare } = isRisky ? RISKY : USUAL;
   const close = [...fits.keys()].filter(
-    each => fitOf(each) > CLOSE_SHARE * best,
+    each => fitOf(each) > closeShare * best,
   );
-  return (isSure ? close : [...close, ...languages]).sort(
+  return (best >= minFit ? close : [...close, ...languages]).sort(
     (a, b) => fitOf(b) - fitOf(a),
   );
 }

@@ -124,6 +124,14 @@ test.each(['WC', '42', '£5', 'III', '出口', '<b>Sale</b> &amp; more'])(
   },
 );
 
+test('a fairly sure scrap is kept only if it could be a sign', () => {
+  const signs = ['WC', 'No', 'Way out', '42', '5 mg', 'B12'];
+  const kept = [...signs, 'Lu Lu', 'n ÿ', 'E QUA 1 E'].flatMap(text =>
+    textsOf(linesOf(text, { confidence: 0.5 })),
+  );
+  expect(kept).toEqual(signs);
+});
+
 test('drops a doubtful block, but never a doubtful line inside a good one', () => {
   const doubtful = linesOf('Do not', { confidence: 0.3 });
   expect(textsOf(doubtful)).toEqual([]);

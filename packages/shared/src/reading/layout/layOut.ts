@@ -22,19 +22,19 @@ export interface Page extends Quality {
 }
 
 function blockOf(rows: Row[]): Block | [] {
-  const text = rows.map(row => row.text).join('\n');
+  const passage = new Passage(rows.map(row => row.text).join('\n'));
   let [sure, characters] = [0, 0];
   for (const row of rows) {
     sure += row.confidence * row.text.length;
     characters += row.text.length;
   }
-  if (!isLegible(text, sure / characters)) return [];
+  if (!isLegible(passage, sure / characters)) return [];
   const isCut = rows.some(
     row => row.mayHideRows || row.open.start || row.open.end,
   );
   return {
     ...boxAround(rows),
-    passage: new Passage(text),
+    passage,
     cut: isCut ? rows.map(row => row.open) : null,
   };
 }

@@ -20,6 +20,7 @@ export class Passage {
   readonly normalized: string;
   private cachedWords: string[] | null = null;
   private cachedSpellings: string[] | null = null;
+  private cachedDigits: string | null = null;
   private cachedPairs: Set<string> | null = null;
 
   /** `text` is as it was recognised, with single spaces, and a line break between rows. */
@@ -39,6 +40,10 @@ export class Passage {
   /** Each word run together with the next: few of these recur in another text. */
   get pairs(): Set<string> {
     return (this.cachedPairs ??= new Set(pairsOf(this.words)));
+  }
+
+  get digits(): string {
+    return (this.cachedDigits ??= this.normalized.replace(/\D+/g, ''));
   }
 
   get rows(): Passage[] {

@@ -64,9 +64,10 @@ function haveSameWords(a: string[], b: string[]): boolean {
 
 /** A test for being at least 90% like the passage, by words and by characters. */
 export function sameTextAs(passage: Passage): (other: Passage) => boolean {
-  const { normalized, words } = passage;
+  const { normalized, words, digits } = passage;
   const mayMatch = sharesPairs(pairsOf(words));
   return other => {
+    if (digits !== other.digits) return false;
     const limit = allowedEdits(normalized.length, other.normalized.length);
     return (
       Math.abs(normalized.length - other.normalized.length) <= limit &&
