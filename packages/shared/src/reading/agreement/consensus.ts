@@ -7,7 +7,8 @@ import { Passage } from '../text/Passage';
 // A reading further than this from the newest is of some other text.
 const MAX_DISPUTED_SHARE = 0.4;
 const MIN_DISPUTED_WORDS = 2;
-// This share of a block's ordinary words may fall one vote short.
+// This share of a block's ordinary words may fall one vote short. Leaving a word
+// out always takes a quorum.
 const UNDECIDED_SHARE = 0.1;
 
 /** Words `from` up to `to` of a reading. */
@@ -111,6 +112,7 @@ export function consensus(readings: Passage[], quorum: number): Passage | null {
     const isDecided =
       winner.backers.length >= quorum ||
       (winner.backers.length >= quorum - 1 &&
+        winner.key !== '' &&
         --spare >= 0 &&
         !candidates.some(each => wordsOf(each.choice).some(isCritical)));
     if (!isDecided) return null;

@@ -56,6 +56,12 @@ test.each([0, 8, 90, 180])(
   },
 );
 
+test('keeps a misread price with its dish', () => {
+  expect(textsOf(linesOf('Salmon'), linesOf('l2.80', { x: 300 }))).toEqual([
+    'Salmon l2.80',
+  ]);
+});
+
 test('reads a table of amounts by rows', () => {
   expect(
     textsOf(

@@ -82,6 +82,8 @@ function level(stroke: Stroke, axis: Point, sense: 1 | -1, size: Size): Piece {
     const y = centre.y + sense * forward * along.y + down * along.x;
     return x < 0 || y < 0 || x > size.width || y > size.height;
   };
+  const crossesEdge = (forward: number, reach: number) =>
+    isOutside(forward, -reach) || isOutside(forward, reach);
   const isLevel = Math.abs(along.x) > Math.abs(along.y);
   const span = isLevel ? size.width : size.height;
   const depth = isLevel ? size.height : size.width;
@@ -98,12 +100,11 @@ function level(stroke: Stroke, axis: Point, sense: 1 | -1, size: Size): Piece {
     end: forward + half,
     top: down - height / 2,
     bottom: down + height / 2,
-    open: { start: isOutside(-half - lead, 0), end: isOutside(half + side, 0) },
-    mayHideRows:
-      isOutside(-half, -rise) ||
-      isOutside(half, -rise) ||
-      isOutside(-half, rise) ||
-      isOutside(half, rise),
+    open: {
+      start: crossesEdge(-half - lead, height / 2),
+      end: crossesEdge(half + side, height / 2),
+    },
+    mayHideRows: crossesEdge(-half, rise) || crossesEdge(half, rise),
   };
 }
 

@@ -21,6 +21,9 @@ const AMOUNT = new RegExp(
   `^[-.… <${CURRENCY}]*[${DIGIT}][-${DIGIT}.,:/ ]*(?:${UNIT}[-/ ]*[${DIGIT}][${DIGIT}.,: ]*)?${UNIT}?$`,
 );
 
+// Such as "l2.80", which must stay with its dish for other frames to mend it.
+const MISREAD_AMOUNT = /^\S{0,2}\d\S{0,2}\d\S{0,2}$/;
+
 export interface Row extends Piece {
   /** The height of its letters, which a slope does not add to. */
   letterHeight: number;
@@ -127,7 +130,9 @@ export function rowsOf(pieces: Piece[]): Row[] {
     false,
     isNextWord,
   );
-  const amounts = new Set(rows.filter(row => AMOUNT.test(row.text)));
+  const amounts = new Set(
+    rows.filter(row => AMOUNT.test(row.text) || MISREAD_AMOUNT.test(row.text)),
+  );
   if (amounts.size === 0) return rows;
   const taken = captioned(rows, amounts);
   return joinNeighbours(
