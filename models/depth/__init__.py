@@ -1,0 +1,1 @@
+"""Makes depth.tflite: metric depth, confidence and people from one camera frame."""
