@@ -3,6 +3,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
+import { SETUP_PAGES, SETUP_TITLES } from '@forefeel/shared';
 import axe from 'axe-core';
 
 import { PATIENCE_MS } from './DrivenHost';
@@ -52,21 +53,19 @@ test('a new visitor gets from the first page to the alarm by keyboard', async ()
   const button = name => page.getByRole('button', { name, exact: true });
 
   await page.goto(url);
-  for (const name of [
-    'Open Forefeel',
-    'Allow',
-    'Next',
-    'Next',
-    'Next',
-    'Finish',
-  ]) {
-    await tabToAndPress(button(name));
+  await tabToAndPress(button('Open Forefeel'));
+  await tabToAndPress(button('Allow'));
+  for (const title of SETUP_PAGES.slice(1).map(each => SETUP_TITLES[each])) {
+    await tabToAndPress(button('Next'));
+    await page.locator(':focus', { hasText: title }).waitFor();
   }
-  const walking = button('Walking');
-  await walking.getByText('Nothing detected').waitFor();
+  await tabToAndPress(button('Finish'));
+  const phone = page.getByRole('region', { name: 'Phone', exact: true });
+  await button('Walking').and(page.locator(':focus')).waitFor();
+  await phone.getByText('Nothing detected').waitFor();
   await page.keyboard.down('ArrowUp');
   await tabToAndPress(page.getByRole('switch', { name: 'Depth sensor' }));
-  await walking.getByText('Alarm').waitFor();
+  await phone.getByText('Alarm').waitFor();
   await page.keyboard.up('ArrowUp');
 
   await tabToAndPress(page.getByRole('switch', { name: 'In background' }));

@@ -1,14 +1,9 @@
 // Tests of the whole app in Chromium, the acceptance checks among them.
-const {
-  transform,
-  transformIgnorePatterns,
-} = require('../../jest.node.config');
-
 module.exports = {
+  ...require('../../jest.node.config'),
   displayName: 'chromium',
-  testMatch: ['**/*.test.ts'],
-  transform,
-  transformIgnorePatterns,
-  globalSetup: '<rootDir>/globalSetup.ts',
-  globalTeardown: '<rootDir>/globalTeardown.ts',
+  roots: [__dirname],
+  testPathIgnorePatterns: [],
+  globalSetup: require.resolve('./globalSetup.ts'),
+  globalTeardown: require.resolve('./globalTeardown.ts'),
 };

@@ -1,6 +1,6 @@
 // Builds the driven page into a folder of its own and serves it on a free port,
 // so that runs share nothing and no edit reloads a page under test.
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -9,7 +9,8 @@ import { build, preview, type InlineConfig } from 'vite';
 const PAGE = 'e2e/driven/index.html';
 
 export async function serveDrivenHost(devFolder: string) {
-  const outDir = await mkdtemp(join(tmpdir(), 'forefeel-'));
+  const outDir = mkdtempSync(join(tmpdir(), 'forefeel-'));
+  process.once('exit', () => rmSync(outDir, { recursive: true }));
   const config: InlineConfig = {
     root: devFolder,
     logLevel: 'error',
@@ -29,9 +30,6 @@ export async function serveDrivenHost(devFolder: string) {
   const server = await preview(config);
   return {
     url: `${server.resolvedUrls!.local[0]}${PAGE}`,
-    async close(): Promise<void> {
-      await server.close();
-      await rm(outDir, { recursive: true });
-    },
+    close: () => server.close(),
   };
 }
