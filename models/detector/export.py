@@ -21,12 +21,20 @@ from detector.detr import CLASSES, Detr, normalise
 from detector.head import FixturesHead
 from detector.letterbox import CELL, letterbox
 from detector.runner import Runner
+from detector.sources import CABINET, DOOR, STAIRS, TABLE
 
 # COCO numbers its 80 classes from 1 to 90, with gaps.
 UNUSED_CLASSES = {0, 12, 26, 29, 30, 45, 66, 68, 69, 71, 83}
+# Windows and shelves are learnt as things that a door is not. They are too unsure to name.
+SHIPPED_FIXTURES = [DOOR, STAIRS, CABINET, TABLE]
 CALIBRATION_FOLDERS = ("doordetect/images", "sun/images", "stairs/valid/images")
-CALIBRATION_PHOTOS_EACH = 6
+CALIBRATION_PHOTOS_EACH = 4
 MEAN_TOLERANCE = 0.05
+
+
+def keep_outputs(layer: nn.Module, outputs: list[int]) -> None:
+    for name in ("weight", "bias"):
+        layer.register_parameter(name, nn.Parameter(layer.get_parameter(name)[outputs]))
 
 
 class AppModel(nn.Module):
@@ -42,9 +50,8 @@ class AppModel(nn.Module):
         self.detr.add_module("backbone", nn.Sequential(fuse(self.detr.backbone)))
         self.head = head
         used = [number for number in range(CLASSES + 1) if number not in UNUSED_CLASSES]
-        classifier = self.detr.class_labels_classifier
-        classifier.weight = nn.Parameter(classifier.weight[used])
-        classifier.bias = nn.Parameter(classifier.bias[used])
+        keep_outputs(self.detr.class_labels_classifier, used)
+        keep_outputs(head.classify, SHIPPED_FIXTURES)
 
     def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor]:
         rgba = pixels.float()

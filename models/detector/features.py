@@ -55,7 +55,9 @@ def cache_view(detr: Detr, photo: Photo, image: Image.Image, file: Path) -> None
     if not photo.held_out:
         dice = random.Random(file.name)
         image, labels = vary(image, labels, dice)
-        side = dice.choice([256, 320, 320, 384, 448])
+        # The stairs were photographed from close by; small copies stand in for far ones.
+        small = photo.source == "stairs" and dice.random() < 0.4
+        side = dice.choice([128, 160, 192] if small else [256, 320, 320, 384, 448])
     pixels = pixels_of(image, side)
     cells = (pixels.shape[2] // CELL, pixels.shape[3] // CELL)
     seen = detr(pixels, torch.ones(cells))
@@ -77,7 +79,7 @@ def list_views(data: Path) -> list[tuple[Photo, int]]:
     views = []
     for photo in photos(data):
         # Photos of whole doors are scarce, so each is seen three ways.
-        scarce = photo.source == "doordetect" and not photo.held_out and photo.labels()[DOOR].any()
+        scarce = photo.source == "doordetect" and not photo.held_out and 1 in photo.labels()[DOOR]
         views += [(photo, turn) for turn in range(3 if scarce else 1)]
     random.Random(0).shuffle(views)
     return views

@@ -12,7 +12,6 @@ class FixturesHead(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.narrow = nn.Conv2d(FEATURES, WIDTH, 1)
-        self.whole_view = nn.Conv2d(WIDTH, WIDTH, 1)
         self.neighbours = nn.ModuleList(nn.Conv2d(WIDTH, WIDTH, 3, padding=1) for _ in range(3))
         self.dropout = nn.Dropout2d(0.1)
         self.classify = nn.Conv2d(WIDTH, len(FIXTURES), 1)
@@ -20,8 +19,6 @@ class FixturesHead(nn.Module):
     def forward(self, features: Tensor, filled: Tensor) -> Tensor:
         """Logits. `filled` keeps padding at zero, so a picture's shape changes nothing."""
         cells = self.narrow(features).relu() * filled
-        average = cells.mean((2, 3), keepdim=True) / filled.mean((2, 3), keepdim=True)
-        cells = (cells + self.whole_view(average)) * filled
         for layer in self.neighbours:
             cells = cells + layer(self.dropout(cells)).relu() * filled
         return self.classify(self.dropout(cells))

@@ -36,13 +36,13 @@ Labels = NDArray[np.float32]
 class Photo:
     source: str
     path: Path
-    group: str
-    """Photos of one place share a group, and so one side of the split."""
+    group: str | None
+    """Photos of one place share a side of the split. Those of no known place only train."""
     labels: Callable[[], Labels]
 
     @property
     def held_out(self) -> bool:
-        return zlib.crc32(self.group.encode()) % HELD_OUT_ONE_IN == 0
+        return self.group is not None and zlib.crc32(self.group.encode()) % HELD_OUT_ONE_IN == 0
 
     def open(self) -> Image.Image:
         image = ImageOps.exif_transpose(Image.open(self.path)).convert("RGB")
@@ -85,17 +85,23 @@ def door_labels(photo: Path) -> Labels:
             labels[:, rows, columns] = 0
             labels[DOOR, rows, columns] = kind == room_door
             labels[CABINET, rows, columns] = kind == cabinet_door
-    # Front doors often have steps, which are not labelled; kitchens have none.
-    if not labels[DOOR].any():
+    if all(kind == handle for kind, _, _ in boxes(photo)):
+        # Many of these show a doorway, or part of a door, with no box.
+        labels[DOOR] = np.nan
+    elif not labels[DOOR].any():
+        # Front doors often have steps, which are not labelled; kitchens have none.
         labels[STAIRS] = 0
     return labels
 
 
-def stair_labels(photo: Path) -> Labels:
-    labels = blank([STAIRS, CABINET, SHELVES, TABLE])
+def boxed_labels(photo: Path, kind: int, absent: list[int]) -> Labels:
+    """For a set in which every box is of one kind."""
+    labels = blank([kind, *absent])
     for _, rows, columns in boxes(photo):
         labels[:, rows, columns] = 0
-        labels[STAIRS, rows, columns] = 1
+        labels[kind, rows, columns] = 1
+    if not labels[kind].any():
+        labels[kind] = np.nan
     return labels
 
 
@@ -126,7 +132,7 @@ def rooms(folder: Path) -> Iterator[Photo]:
     """Every room with a good view of a door, and a share of the rest."""
     for number, path in enumerate(sorted((folder / "images").glob("*.jpg"))):
         labels = partial(room_labels, folder / "labels" / f"img-{path.stem}.png")
-        if number % 7 == 0 or (labels()[DOOR] == 1).mean() > 0.07:
+        if number % 14 == 0 or (labels()[DOOR] == 1).mean() > 0.07:
             yield Photo("sun", path, f"sun-{number // 40}", labels)
 
 
@@ -138,11 +144,16 @@ def photos(data: Path) -> Iterator[Photo]:
         yield Photo("doordetect", path, path.stem, partial(door_labels, path))
     for path in sorted(data.glob("stairs/*/images/*.jpg")):
         original = path.name.split(".rf.")[0]
-        yield Photo("stairs", path, original, partial(stair_labels, path))
+        unfurnished = partial(boxed_labels, path, STAIRS, [CABINET, SHELVES, TABLE])
+        yield Photo("stairs", path, original, unfurnished)
+    # OpenDoor's own training photos were published distorted.
+    for part in ("valid", "test"):
+        for path in sorted(data.glob(f"opendoor/{part}/images/*.jpg")):
+            yield Photo("opendoor", path, None, partial(boxed_labels, path, DOOR, []))
     for folder, labels in (("obs", underfoot_stair_labels), ("non_obs", nothing)):
-        for path in some(f"worn/{folder}", 240):
+        for path in some(f"worn/{folder}", 120):
             video, frame = path.stem.rsplit("_", 1)
             yield Photo("worn", path, f"{video}-{int(frame) // 1000}", labels)
     yield from rooms(data / "sun")
-    for path in some("coco", 1100):
+    for path in some("coco", 550):
         yield Photo("coco", path, path.stem, nothing)

@@ -13,10 +13,23 @@ from torch import Tensor
 from torch.nn import functional
 
 from detector.head import FEATURES, FixturesHead
+from detector.sources import DOOR, FIXTURES, STAIRS
 from detector.views import View, load_views
 
 BATCH = 12
 FEATURE_DROPOUT = 0.25
+IMPORTANCE = torch.tensor([{"door": 4.0, "stairs": 2.0}.get(name, 1.0) for name in FIXTURES])
+
+# A whole door teaches more than the plain strip of one that a room photo often shows.
+DOOR_WORTH = {"doordetect": 3.0, "opendoor": 1.5, "sun": 0.7}
+STAIRS_WORTH = 2.0
+
+
+def weighted_present(view: View) -> Tensor:
+    present = view.present.clone()
+    present[DOOR] *= DOOR_WORTH.get(view.source, 1)
+    present[STAIRS] *= STAIRS_WORTH
+    return present
 
 
 def batches(views: list[View], dice: random.Random) -> list[list[View]]:
@@ -35,10 +48,10 @@ def batch_loss(head: FixturesHead, batch: list[View], mean: Tensor, spread: Tens
     kept = functional.dropout(torch.ones(len(batch), FEATURES, 1, 1), FEATURE_DROPOUT)
     features = torch.stack([view.features for view in batch]).float()
     logits = head(features.sub_(mean).mul_(kept / spread), torch.ones(1, 1, 1, 1))
-    present = torch.stack([view.present for view in batch])
+    present = torch.stack([weighted_present(view) for view in batch])
     absent = torch.stack([view.absent for view in batch])
     losses = present * functional.softplus(-logits) + absent * functional.softplus(logits)
-    return losses.mean() * len(batch) / BATCH
+    return (losses.mean((0, 2, 3)) * IMPORTANCE).mean() * len(batch) / BATCH
 
 
 def main() -> None:

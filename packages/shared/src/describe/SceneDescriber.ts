@@ -73,7 +73,8 @@ export class SceneDescriber {
 
   private async measureDepth(snapshot: Snapshot): Promise<Depth | null> {
     const { gravity, lens, pictures, sensorDepth } = snapshot;
-    if (sensorDepth) return { grid: sensorDepth, maxRangeM: SENSOR_RANGE_M };
+    if (sensorDepth)
+      return { grid: sensorDepth, lens, maxRangeM: SENSOR_RANGE_M };
     const { grid, confidence } = await estimateDepth(
       this.depthModel,
       pictures.depth,
@@ -81,7 +82,7 @@ export class SceneDescriber {
       gravity,
     );
     return confidence >= DISTANCE.minConfidence
-      ? { grid, maxRangeM: CAMERA_RANGE_M }
+      ? { grid, lens, maxRangeM: CAMERA_RANGE_M }
       : null;
   }
 }

@@ -1,15 +1,19 @@
 // How far away a sighted thing is, where depth can be trusted.
 import { percentile } from '../helpers/numbers';
+import type { Lens } from '../radar/geometry/lens';
 import type { DepthGrid } from '../services';
 import { areaOf } from './boxes';
-import type { Box } from './description';
+import type { Box, Sighting } from './description';
 import { DISTANCE } from './tuning';
 
 export interface Depth {
   grid: DepthGrid;
+  lens: Lens;
   /** Beyond this, whatever measured it is only guessing. */
   maxRangeM: number;
 }
+
+type Subject = Pick<Sighting, 'label' | 'box'>;
 
 /** The cells along one axis that the centre part of a span touches. */
 function coreCells(start: number, end: number, cells: number): number[] {
@@ -19,22 +23,13 @@ function coreCells(start: number, end: number, cells: number): number[] {
   return Array.from({ length: last - first }, (_, step) => first + step);
 }
 
-/**
- * The distance to the near part of what is in `box`, or null if in doubt.
- * Smaller things among `others` may stand in front, so they are left out.
- */
-export function distanceTo(
-  box: Box,
-  others: readonly Box[],
-  { grid, maxRangeM }: Depth,
-): number | null {
-  const smaller = others.filter(other => areaOf(other) < areaOf(box));
+function nearDepthIn(box: Box, hiders: Box[], grid: DepthGrid): number | null {
   const rows = coreCells(box.top, box.bottom, grid.height);
   const columns = coreCells(box.left, box.right, grid.width);
   const known: number[] = [];
   for (const row of rows) {
     const y = (row + 0.5) / grid.height;
-    const inRow = smaller.filter(({ top, bottom }) => y > top && y < bottom);
+    const inRow = hiders.filter(({ top, bottom }) => y > top && y < bottom);
     for (const column of columns) {
       const x = (column + 0.5) / grid.width;
       const hidden = inRow.some(({ left, right }) => x > left && x < right);
@@ -44,6 +39,39 @@ export function distanceTo(
   }
   const knownShare = known.length / (rows.length * columns.length);
   if (!(knownShare >= DISTANCE.minKnownShare)) return null;
-  const distanceM = percentile(known, DISTANCE.nearPercentile);
-  return distanceM <= maxRangeM ? distanceM : null;
+  return percentile(known, DISTANCE.nearPercentile);
+}
+
+function isLifeSize(
+  { label, box }: Subject,
+  distanceM: number,
+  lens: Lens,
+): boolean {
+  const [width, height] = [box.right - box.left, box.bottom - box.top];
+  if (Math.max(width, height) >= DISTANCE.fillsFrameShare) return true;
+  const sizeM = 2 * distanceM * Math.max(width * lens.tanX, height * lens.tanY);
+  return sizeM >= (DISTANCE.leastSizeM[label] ?? 0);
+}
+
+function nearestPart({ label, box }: Subject): Box {
+  if (label !== 'stairs') return box;
+  const stepHeight = (box.bottom - box.top) * DISTANCE.firstStepShare;
+  return { ...box, top: box.bottom - stepHeight };
+}
+
+/**
+ * The distance to the near part of a thing, or null if in doubt. Smaller things
+ * among `others` may stand in front of it, so their cells are left out.
+ */
+export function distanceTo(
+  subject: Subject,
+  others: readonly Subject[],
+  { grid, lens, maxRangeM }: Depth,
+): number | null {
+  const smaller = others
+    .map(other => other.box)
+    .filter(box => areaOf(box) < areaOf(subject.box));
+  const distanceM = nearDepthIn(nearestPart(subject), smaller, grid);
+  if (distanceM === null || distanceM > maxRangeM) return null;
+  return isLifeSize(subject, distanceM, lens) ? distanceM : null;
 }

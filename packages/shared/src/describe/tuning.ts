@@ -24,44 +24,49 @@ export const PICTURE = {
   blurredBelow: 0.31,
 };
 
+/** Areas are shares of the frame. */
 export const OBJECTS = {
-  sureScore: 0.96,
-  sureTableScore: 0.7,
+  /** A small thing is more often mistaken, and matters less. */
+  sure: [
+    { area: 0.1, score: 0.9 },
+    { area: 0.03, score: 0.97 },
+    { area: 0.01, score: 0.99 },
+  ],
+  /** COCO labels only tables laid for eating, so others score low. */
+  sureTable: { area: 0.03, score: 0.8 },
   /** Enough to be counted when another of its kind is sure. */
-  countedScore: 0.85,
-  /** Shares of the frame. */
-  sureArea: 0.01,
-  countedArea: 0.003,
-  /** Two boxes are one thing when this much of the smaller is in the other. */
-  sameThingOverlap: 0.8,
+  counted: { area: 0.004, score: 0.9 },
+  /** Each box has this much inside the other: one thing under two names. */
+  sameBoxShare: 0.9,
+  /** A box this much inside one of its kind is a part of it, */
+  partShare: 0.8,
+  /** unless both score this well, as a child held in arms does. */
+  wholeScore: 0.99,
+  onScreenShare: 0.95,
 };
 
-export const FIXTURE_REGIONS = {
-  /** A cell with this chance belongs to a region. */
-  memberChance: 0.5,
-  /** A region is named when this many cells reach its kind's sure chance. */
-  sureCells: 4,
-  sureChance: {
-    door: 0.8,
-    stairs: 0.8,
-    window: 0.9,
-    cabinet: 0.9,
-    shelves: 0.9,
-    'dining table': 0.9,
-  } satisfies Record<Fixture, number>,
+/** A cell with this chance of a fixture belongs to a region of it. */
+export const REGION_CHANCE = 0.4;
+/** A region is named when this many of its cells reach its kind's chance. */
+export const SURE_CELLS = 9;
+
+/** A chair splits a table's region in two, so furniture is not counted. */
+export const FIXTURES: Record<Fixture, { chance: number; most: number }> = {
+  door: { chance: 0.4, most: 3 },
+  stairs: { chance: 0.5, most: 2 },
+  cabinet: { chance: 0.9, most: 1 },
+  'dining table': { chance: 0.85, most: 1 },
 };
 
 export const CHOICE = {
-  maxKinds: 4,
-  maxGroups: 5,
+  /** More would be too long to keep in mind. */
+  maxGroups: 4,
   /** A kind's share of the frame is multiplied by this to rank it. */
   weights: {
     stairs: 1000,
     door: 30,
     person: 2,
-    window: 0.1,
     cabinet: 0.1,
-    shelves: 0.1,
   } as Partial<Record<Label, number>>,
 };
 
@@ -72,4 +77,21 @@ export const DISTANCE = {
   coreShare: 0.6,
   minKnownShare: 0.4,
   nearPercentile: 0.2,
+  /** The lowest part of a flight of stairs, where its first step is. */
+  firstStepShare: 0.25,
+  /** A thing ahead that is this much nearer than the most prominent one leads. */
+  nearerByM: 0.5,
+  /** A distance that would make a thing smaller than this is wrong. */
+  leastSizeM: {
+    person: 0.5,
+    bicycle: 0.8,
+    motorcycle: 0.9,
+    door: 0.9,
+    car: 1.2,
+    truck: 1.6,
+    bus: 2.4,
+    train: 2.4,
+  } as Partial<Record<Label, number>>,
+  /** Unless it spans this much of the frame, and so may not all be in it. */
+  fillsFrameShare: 0.9,
 };

@@ -21,7 +21,7 @@ test('doubtful and tiny objects are not sure', () => {
 
 test('two boxes on one object count once', () => {
   const sofa = { label: 'couch', box: span(0, 0.75) };
-  const again = { ...sofa, box: span(0.05, 0.7), score: 0.99 };
+  const again = { ...sofa, box: span(0.05, 0.7), score: 0.97 };
   expect(sureOf([again, sofa])).toEqual([sofa]);
 });
 
@@ -33,8 +33,30 @@ test.each([PORTRAIT, LANDSCAPE])('doors at both edges of %j stay two', size => {
   expect(sureOf(doors, size)).toEqual(doors);
 });
 
+test("a double door's two leaves are one door", () => {
+  const leaves = [span(0, 0.25), span(0.33, 0.75)].map(box => ({
+    label: 'door',
+    box,
+  }));
+  expect(sureOf(leaves)).toEqual([{ label: 'door', box: span(0, 0.75) }]);
+});
+
+test('a table is found by either part of the detector, and only once', () => {
+  const table = { label: 'dining table', box: span(0.25, 0.75) };
+  const region = { ...table, asFixture: true };
+  expect(sureOf([region])).toEqual([table]);
+  expect(sureOf([region, table])).toEqual([table]);
+});
+
+test('someone on a screen is left out, and someone in front of it is not', () => {
+  const screen = { label: 'tv', box: span(0, 1) };
+  const shown = { label: 'person', box: span(0, 0.25) };
+  const standing = { label: 'person', box: { ...span(0.5, 0.75), bottom: 1 } };
+  expect(sureOf([screen, shown, standing])).toEqual([screen, standing]);
+});
+
 test('a faint or one-cell region is no fixture', () => {
-  const faint = { label: 'stairs', box: span(0, 1), score: 0.55 };
+  const faint = { label: 'stairs', box: span(0, 1), score: 0.45 };
   const speck = {
     label: 'door',
     box: { left: 0, top: 0, right: 0.07, bottom: 0.07 },

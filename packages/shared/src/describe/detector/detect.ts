@@ -15,7 +15,14 @@ export function readSightings(
   if (objects.includes(NaN) || fixtures.includes(NaN)) {
     throw new Error('The detector gave no numbers');
   }
-  return [...findObjects(objects), ...findFixtures(fixtures, fitted)];
+  const boxed = findObjects(objects);
+  // Both know tables. Boxes count them better; regions find the bare ones.
+  const regions = findFixtures(fixtures, fitted).filter(
+    region => !boxed.some(({ label, sure }) => sure && label === region.label),
+  );
+  const isRegion = ({ label }: Sighting) =>
+    regions.some(region => region.label === label);
+  return [...boxed.filter(object => !isRegion(object)), ...regions];
 }
 
 /** `picture` is the whole frame at its `fittedSize`. */

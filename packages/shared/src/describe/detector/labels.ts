@@ -20,9 +20,7 @@ export const OBJECT_LABELS = [
 export const FIXTURE_LABELS = [
   'door',
   'stairs',
-  'window',
   'cabinet',
-  'shelves',
   'dining table',
 ] as const;
 

@@ -38,7 +38,7 @@ function gather(sightings: readonly Sighting[]): Group[] {
 export function chooseGroups(sightings: readonly Sighting[]): Group[] {
   const groups = gather(sightings);
   const kinds = [...new Set(groups.map(group => group.label))];
-  const byKind = kinds.slice(0, CHOICE.maxKinds).map(label => {
+  const byKind = kinds.slice(0, CHOICE.maxGroups).map(label => {
     const ofKind = groups.filter(group => group.label === label);
     // "A chair is on the left" must not pass over a chair in the way.
     return ofKind.find(group => group.side === 'ahead') ?? ofKind[0];

@@ -27,12 +27,7 @@ const IRREGULAR_PLURALS: Partial<Record<Label, string>> = {
   sheep: 'sheep',
 };
 
-const NEVER_COUNTED: readonly Label[] = [
-  'scissors',
-  'shelves',
-  'skis',
-  'stairs',
-];
+const NEVER_COUNTED: readonly Label[] = ['scissors', 'skis', 'stairs'];
 
 /** Things hide each other, so a higher count would seldom be right. */
 const COUNTS: Record<number, string | undefined> = { 2: 'two', 3: 'three' };

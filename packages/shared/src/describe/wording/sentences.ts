@@ -2,9 +2,10 @@
 import type { Side } from '../boxes';
 import type { Description, Position, Sighting, Thing } from '../description';
 import { distanceTo, type Depth } from '../distance';
+import { DISTANCE } from '../tuning';
 import { chooseGroups, type Group } from './groups';
 import { nameOf } from './names';
-import { NOTHING_RECOGNISED } from './notices';
+import { NOTHING_RECOGNISED, UNKNOWN_AHEAD } from './notices';
 
 export type Wording = Pick<Description, 'text' | 'things'>;
 
@@ -15,9 +16,10 @@ const PLACES: Record<Position, string> = {
   right: 'on the right',
 };
 
-interface Clause {
-  position: Position;
-  groups: Group[];
+/** The thing ahead whose distance is given. */
+interface Lead {
+  group: Group;
+  distanceM: number;
 }
 
 function roughly(distanceM: number): string {
@@ -39,25 +41,52 @@ function sentenceOf(clauses: string[]): string {
   return `${text[0].toUpperCase()}${text.slice(1)}.`;
 }
 
-/** The first clause is a sentence of its own; a distance needs it for one group. */
-function planClauses(groups: Group[], lead: Group, alone: boolean): Clause[] {
-  const first = alone ? [lead] : groups.filter(g => g.side === lead.side);
-  const restOn = (side: Side) =>
-    groups.filter(group => group.side === side && !first.includes(group));
-  const isBetweenOthers = ({ box }: Group) =>
-    restOn('left').some(other => other.box.right <= box.left) &&
-    restOn('right').some(other => other.box.left >= box.right);
-  const ahead = restOn('ahead');
-  const clauses: Clause[] = [
-    { position: lead.side, groups: first },
-    {
-      position: ahead.every(isBetweenOthers) ? 'middle' : 'ahead',
-      groups: ahead,
-    },
-    { position: 'left', groups: restOn('left') },
-    { position: 'right', groups: restOn('right') },
-  ];
-  return clauses.filter(clause => clause.groups.length > 0);
+/** The most prominent thing ahead, unless the user would meet another first. */
+function findLead(
+  ahead: Group[],
+  sightings: readonly Sighting[],
+  depth: Depth,
+): Lead | null {
+  let lead: Lead | null = null;
+  for (const group of ahead) {
+    const distanceM = distanceTo(group, sightings, depth);
+    const toBeatM = (lead?.distanceM ?? Infinity) - DISTANCE.nearerByM;
+    if (distanceM !== null && distanceM < toBeatM) lead = { group, distanceM };
+    if (!lead || group.label === 'stairs') break;
+  }
+  return lead;
+}
+
+function liesBetweenOthers({ box }: Group, groups: Group[]): boolean {
+  return (
+    groups.some(
+      other => other.side === 'left' && other.box.right <= box.left,
+    ) &&
+    groups.some(other => other.side === 'right' && other.box.left >= box.right)
+  );
+}
+
+/** "Two chairs are on the left". It adds what it names to `named`. */
+function clauseOf(groups: Group[], position: Position, named: Thing[]): string {
+  const also = named.some(thing => thing.position === position) ? 'also ' : '';
+  const names = groups.map(({ label, count }) => {
+    const name = nameOf(
+      label,
+      count,
+      named.some(thing => thing.label === label),
+    );
+    named.push({ label, words: name.words, position });
+    return name;
+  });
+  const subject = listOf(names.map(name => name.words));
+  const verb = names.length > 1 || names[0].plural ? 'are' : 'is';
+  return `${subject} ${verb} ${also}${PLACES[position]}`;
+}
+
+function openingOf(first: Group[], lead: Lead | null, named: Thing[]): string {
+  if (first.length === 0) return UNKNOWN_AHEAD;
+  const clause = clauseOf(first, 'ahead', named);
+  return sentenceOf([lead ? `${clause}, ${roughly(lead.distanceM)}` : clause]);
 }
 
 export function putIntoWords(
@@ -65,28 +94,24 @@ export function putIntoWords(
   depth: Depth | null,
 ): Wording {
   const groups = chooseGroups(sightings);
-  if (groups.length === 0) return { text: NOTHING_RECOGNISED, things: [] };
-  const lead = groups.find(group => group.side === 'ahead') ?? groups[0];
-  const boxes = sightings.map(sighting => sighting.box);
-  const distanceM = depth && distanceTo(lead.box, boxes, depth);
-
   const things: Thing[] = [];
-  const clauses = planClauses(groups, lead, distanceM !== null);
-  const [first, ...rest] = clauses.map(({ position, groups: named }, index) => {
-    const names = named.map(({ label, count }) => {
-      const again = things.some(thing => thing.label === label);
-      const name = nameOf(label, count, again);
-      things.push({ label, words: name.words, position });
-      return name;
-    });
-    const subject = listOf(names.map(name => name.words));
-    const verb = names.length > 1 || names[0].plural ? 'are' : 'is';
-    const also = index > 0 && position === lead.side ? 'also ' : '';
-    return `${subject} ${verb} ${also}${PLACES[position]}`;
-  });
+  if (groups.length === 0) return { text: NOTHING_RECOGNISED, things };
+  const on = (side: Side) => groups.filter(group => group.side === side);
 
-  const opening =
-    distanceM === null ? first : `${first}, ${roughly(distanceM)}`;
-  const sentences = rest.length > 0 ? [[opening], rest] : [[opening]];
-  return { text: sentences.map(sentenceOf).join(' '), things };
+  const lead = depth && findLead(on('ahead'), sightings, depth);
+  const first = lead ? [lead.group] : on('ahead');
+  const sentences = [openingOf(first, lead, things)];
+
+  const alsoAhead = on('ahead').filter(group => !first.includes(group));
+  const between = alsoAhead.every(group => liesBetweenOthers(group, groups));
+  const rest: [Group[], Position][] = [
+    [alsoAhead, between ? 'middle' : 'ahead'],
+    [on('left'), 'left'],
+    [on('right'), 'right'],
+  ];
+  const clauses = rest
+    .filter(([there]) => there.length > 0)
+    .map(([there, position]) => clauseOf(there, position, things));
+  if (clauses.length > 0) sentences.push(sentenceOf(clauses));
+  return { text: sentences.join(' '), things };
 }
