@@ -19,12 +19,23 @@ SUBJECTS = {
     "doorway": (2.0, 0.2, 3.5),
 }
 WIDE_VIEW_SHARE = 0.33
+WALKED_AT = {
+    "wall": 5.0,
+    "door": 3,
+    "hazard": 5,
+    "person": 3,
+    "furniture": 3,
+    "table": 2,
+    "sign": 1,
+    "doorway": 3,
+    "stairs": 0.5,
+}
 
 
-def _lens(dice: Dice, long_side: int) -> Lens:
+def _lens(dice: Dice, long_side: int, portrait_share: float = 0.55) -> Lens:
     short_side = 2 * round(long_side * dice.choice((3 / 4, 3 / 4, 9 / 16)) / 2)
     fov_deg = dice.uniform(55, 83)
-    if dice.chance(0.55):
+    if dice.chance(portrait_share):
         return Lens(short_side, long_side, fov_deg)
     return Lens(long_side, short_side, fov_deg)
 
@@ -44,12 +55,15 @@ def _wide_view(scene: Scene) -> tuple[float, float, float]:
     return x, z, to_middle_deg + dice.gauss(0, 40)
 
 
-def _subjects_of_one_kind(scene: Scene) -> list[Subject]:
+def _subjects_of_one_kind(scene: Scene, odds: dict[str, float]) -> list[Subject]:
     present = {subject.kind for subject in scene.subjects}
-    kind = scene.dice.weighted(
-        {kind: odds[0] for kind, odds in SUBJECTS.items() if kind in present}
-    )
+    kind = scene.dice.weighted({kind: weight for kind, weight in odds.items() if kind in present})
     return [subject for subject in scene.subjects if subject.kind == kind]
+
+
+def _away_from(subject: Subject, bearing_deg: float, away_m: float) -> tuple[float, float]:
+    bearing = math.radians(bearing_deg)
+    return subject.x + away_m * math.sin(bearing), subject.z + away_m * math.cos(bearing)
 
 
 def _view_of(subject: Subject, dice: Dice, height_m: float) -> tuple[float, float, float, float]:
@@ -59,8 +73,7 @@ def _view_of(subject: Subject, dice: Dice, height_m: float) -> tuple[float, floa
     away_m = subject.radius_m + draw(nearest_m, farthest_m)
     from_any_side = subject.kind in ("person", "hazard", "table") and dice.chance(0.6)
     bearing_deg = dice.turn_deg() if from_any_side else subject.facing_deg + dice.gauss(0, 22)
-    x = subject.x + away_m * math.sin(math.radians(bearing_deg))
-    z = subject.z + away_m * math.cos(math.radians(bearing_deg))
+    x, z = _away_from(subject, bearing_deg, away_m)
     tilt_deg = _carried_tilt_deg(dice)
     if dice.chance(0.65 if subject.kind == "table" else 0.25):
         aim_m = min(subject.height_m, 1.9) * (
@@ -72,7 +85,7 @@ def _view_of(subject: Subject, dice: Dice, height_m: float) -> tuple[float, floa
     return x, z, bearing_deg + 180 + dice.gauss(0, dice.choice((4, 14))), tilt_deg
 
 
-def choose_camera(scene: Scene, long_side: int) -> Camera | None:
+def any_camera(scene: Scene, long_side: int) -> Camera | None:
     """None if there seems to be nowhere to stand."""
     dice = scene.dice
     is_wide = not scene.subjects or dice.chance(WIDE_VIEW_SHARE)
@@ -80,7 +93,11 @@ def choose_camera(scene: Scene, long_side: int) -> Camera | None:
     if scene.lighting.panorama_is_near:
         # A panorama's ground is true to scale only from about its tripod's height.
         is_wide, height_m = not scene.subjects, dice.uniform(1.15, 1.75)
-    subjects = [] if is_wide else _subjects_of_one_kind(scene)
+    subjects = (
+        []
+        if is_wide
+        else _subjects_of_one_kind(scene, {kind: row[0] for kind, row in SUBJECTS.items()})
+    )
     for _ in range(40):
         if is_wide:
             x, z, heading_deg, tilt_deg = *_wide_view(scene), _carried_tilt_deg(dice)
@@ -90,3 +107,34 @@ def choose_camera(scene: Scene, long_side: int) -> Camera | None:
             roll_deg = dice.gauss(0, dice.choice((1.5, 3, 7)))
             return Camera(_lens(dice, long_side), (x, height_m, z), heading_deg, tilt_deg, roll_deg)
     return None
+
+
+def walking_camera(scene: Scene, long_side: int) -> Camera | None:
+    """An upright phone, heading for something or along the way."""
+    dice = scene.dice
+    is_wide = not scene.subjects or dice.chance(0.25)
+    subjects = [] if is_wide else _subjects_of_one_kind(scene, WALKED_AT)
+    lowest_m = 1.15 if scene.lighting.panorama_is_near else 0.9
+    for _ in range(40):
+        x, z, heading_deg = _wide_view(scene)
+        if subjects:
+            subject = dice.choice(subjects)
+            is_flat = subject.kind in ("wall", "door", "doorway", "sign")
+            bearing_deg = subject.facing_deg + dice.gauss(0, 14 if is_flat else 70)
+            x, z = _away_from(subject, bearing_deg, subject.radius_m + dice.triangular(0.4, 5, 0.8))
+            heading_deg = bearing_deg + 180 + dice.gauss(0, 5)
+        if scene.can_stand(x, z):
+            position, lens = (x, dice.uniform(lowest_m, 1.5), z), _lens(dice, long_side, 1)
+            return Camera(lens, position, heading_deg, dice.uniform(-2, 32), dice.gauss(0, 3))
+    return None
+
+
+def table_camera(scene: Scene, long_side: int) -> Camera:
+    """Leaning over a table, whose top could be taken for a floor."""
+    dice = scene.dice
+    top = dice.choice([subject for subject in scene.subjects if subject.kind == "laden table"])
+    away_m, tilt_deg, bearing_deg = dice.uniform(0.33, 1.25), dice.uniform(10, 70), dice.turn_deg()
+    x, z = _away_from(top, bearing_deg, away_m * math.cos(math.radians(tilt_deg)))
+    position = (x, top.height_m + 0.08 + away_m * math.sin(math.radians(tilt_deg)), z)
+    heading_deg = bearing_deg + 180 + dice.gauss(0, 8)
+    return Camera(_lens(dice, long_side, 0.4), position, heading_deg, tilt_deg, dice.gauss(0, 5))

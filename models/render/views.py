@@ -16,51 +16,27 @@ from render.drawing.exposure import Exposure, meter
 from render.drawing.renderer import Renderer
 from render.library import Library
 from render.lighting import game_light
-from render.places import PLACES
+from render.mixes import MIXES, Mix
 from render.samples import Sample, write_sample
-from render.scene import Area, Scene, Tag
-from render.viewpoints import choose_camera
+from render.scene import Scene, Tag
 
-# Each place's share of the views, and its shortest and longest length in metres.
-PLACE_MIX = {
-    "room": (0.2, 3.0, 8.0),
-    "office": (0.2, 3.5, 11.0),
-    "shop": (0.06, 6.0, 15.0),
-    "corridor": (0.15, 5.0, 24.0),
-    "street": (0.18, 10.0, 18.0),
-    "open_ground": (0.11, 8.0, 14.0),
-    "backdrop": (0.1, 7.0, 10.0),
-}
 VIEWS_PER_SCENE = 14
-GAME_LIKE_SHARE = 0.1
 NEAREST_M = 0.22
 MOST_SHARES = 4
 
 
-def _build_scene(library: Library, dice: Dice) -> tuple[str, Scene]:
-    place = dice.weighted({name: mix[0] for name, mix in PLACE_MIX.items()})
-    length_m = dice.uniform(*PLACE_MIX[place][1:])
-    game_like = place != "backdrop" and dice.chance(GAME_LIKE_SHARE)
-    scene = Scene(library, dice, game_like)
-    if dice.chance(0.55):
-        half_width_m = dice.uniform(0.4, 0.8)
-        scene.lane = Area(-half_width_m, half_width_m, 0, length_m - dice.uniform(0, 2))
-    if length_m > 5 and dice.chance(0.35):
-        scene.doorways_z = [dice.uniform(2, length_m - 2)]
-    PLACES[place](scene, length_m)
-    if game_like:
-        scene.lighting = game_light(scene.lighting, dice)
-    return place, scene
-
-
-def generate(library: Library, seed: str, long_side: int) -> Iterator[Sample]:
+def generate(library: Library, mix: Mix, seed: str, long_side: int) -> Iterator[Sample]:
     """Views without end. A process can run only one of these."""
     dice, renderer = Dice(seed), Renderer()
     while True:
-        place, scene = _build_scene(library, dice)
+        game_like = dice.chance(mix.game_like_share)
+        scene = Scene(library, dice, game_like)
+        place = mix.build(scene)
+        if game_like:
+            scene.lighting = game_light(scene.lighting, dice)
         renderer.show(scene)
         for _ in range(VIEWS_PER_SCENE):
-            camera = choose_camera(scene, long_side)
+            camera = mix.camera(scene, long_side)
             if camera is None:
                 continue
             view = renderer.draw(camera)
@@ -86,7 +62,9 @@ def _work(arguments: argparse.Namespace, worker: int) -> int:
     name = f"{arguments.seed}-{worker}"
     count, written = len(range(worker, arguments.count, arguments.workers)), 0
     with (arguments.out / f"index-{name}.jsonl").open("w", buffering=1) as index:
-        for sample in itertools.islice(generate(library, name, arguments.long_side), count):
+        for sample in itertools.islice(
+            generate(library, MIXES[arguments.mix], name, arguments.long_side), count
+        ):
             index.write(write_sample(arguments.out, f"{name}-{written:06}", sample))
             written += 1
             if time.monotonic() > deadline:
@@ -99,6 +77,7 @@ def main() -> None:
     parser.add_argument("pack", type=Path)
     parser.add_argument("out", type=Path)
     parser.add_argument("--count", type=int, required=True)
+    parser.add_argument("--mix", choices=list(MIXES), default="general")
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--workers", type=int, default=1)
     parser.add_argument("--long-side", type=int, default=384, help="in pixels; even")

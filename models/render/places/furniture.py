@@ -108,6 +108,28 @@ def table(site: Site, is_desk: bool = False, with_chairs: bool = True) -> None:
         stand_model(seat, "chair")
 
 
+def laden_table(site: Site) -> None:
+    """A table or counter with things crowded about its middle."""
+    dice = site.dice
+    size = width_m, height_m, depth_m = (
+        dice.uniform(1.1, 2.2),
+        dice.uniform(0.7, 0.92),
+        dice.uniform(0.75, 1.5),
+    )
+    if not site.claim("laden table", size):
+        return
+    _built_table(site, *size)
+    if dice.chance(0.25):
+        cover = site.palette.material(dice.choice(("fabric", "concrete")), gloss=0.2)
+        site.box(cover, (width_m + 0.01, 0.05, depth_m + 0.01), (0, height_m - 0.048, 0))
+    top = site.at(y=height_m + 0.002)
+    for spot in dice.sample(range(15), dice.randint(3, 13)):
+        x, z = (spot % 5 - 2) * 0.21, (spot // 5 - 1) * 0.22
+        small_thing(top.at(x + dice.within(0.06), 0, z + dice.within(0.06), dice.turn_deg()))
+    if dice.chance(0.35):
+        _computer(top.at(dice.within(0.3), 0, -0.3, dice.within(20)))
+
+
 def _fill_shelf(shelf: Site, width_m: float, gap_m: float, covers: list[Surface]) -> None:
     dice, x = shelf.dice, -width_m / 2 + 0.03
     while x < width_m / 2 - 0.3:
