@@ -31,6 +31,7 @@ export class HostCamera extends ManualCamera {
   framesHeld = 0;
   /** The panel shows the scene even while the app is not looking at it. */
   private isWatched = false;
+  private isFailing = false;
   private opening: Promise<Source> | null = null;
 
   constructor(
@@ -81,9 +82,14 @@ export class HostCamera extends ManualCamera {
   private async shoot(timestampMs: number): Promise<void> {
     this.isOn.set(this.run !== null);
     const shot = await this.look().catch(({ message }: Error) => {
+      this.isFailing = true;
       this.problem.set(message);
       return null;
     });
+    if (shot && this.isFailing) {
+      this.isFailing = false;
+      this.problem.set(null);
+    }
     this.shot = shot;
     this.preview.set(shot?.preview ?? null);
     if (!shot) return;
