@@ -41,17 +41,15 @@ class HeldOut:
             self.sets.append((source.name, atlas, views, rgb))
 
     @torch.no_grad()
-    def report(self, log_depth_of: LogDepthOf) -> str:
-        lines = []
+    def report(self, log_depth_of: LogDepthOf) -> None:
         for name, atlas, views, rgb in self.sets:
             log_depth = torch.cat(list(map(log_depth_of, rgb.split(64), views.camera.split(64))))
             _, height, width = log_depth.shape
-            truth = truth_of(atlas, views, height, width, far_m=30)
+            truth = truth_of(atlas, views, height, width)
             true_m = beam_m(truth.log_depth, truth.known)
             error = (beam_m(log_depth, truth.known) / true_m - 1).abs().clamp(max=1)
             wide, close = (
                 error[(true_m <= RANGE_M) & kind].mean()
                 for kind in (~views.is_close, views.is_close)
             )
-            lines.append(f"  {name}: wide views {wide:.1%}, close views {close:.1%}")
-        return "\n".join(lines)
+            print(f"  {name}: wide views {wide:.1%}, close views {close:.1%}", flush=True)

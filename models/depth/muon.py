@@ -1,4 +1,4 @@
-"""The student's optimiser: Muon (Jordan et al., 2024) for weight matrices, AdamW for the rest.
+"""The optimiser: Muon (Jordan et al., 2024) for weight matrices, AdamW for the rest.
 
 Torch's own Muon takes no convolutions, and works in bfloat16, which most CPUs only emulate.
 """
@@ -12,6 +12,7 @@ from torch import Tensor, nn
 MOMENTUM = 0.92
 WEIGHT_DECAY = 0.03
 SMALLEST_MATRIX_SIDE = 16
+RATE_FACTORS = {"decoder": 3, "maps": 3}  # Small layers that start from nothing.
 
 
 def orthogonalised(matrix: Tensor) -> Tensor:
@@ -34,24 +35,27 @@ class Muon(torch.optim.AdamW):
     def __init__(
         self, model: nn.Module, rate: float, for_each: Callable[..., Iterator[Any]] = map
     ) -> None:
-        trained = [weights for weights in model.parameters() if weights.requires_grad]
+        trained = {name: w for name, w in model.named_parameters() if w.requires_grad}
         groups = [
-            {"params": [w for w in trained if is_matrix(w) == kind]} for kind in (True, False)
+            {"params": [weights], "lr": rate * RATE_FACTORS.get(name.split(".")[0], 1)}
+            for name, weights in trained.items()
         ]
-        super().__init__(groups, rate, betas=(0.9, 0.98), weight_decay=0, fused=True)
+        super().__init__(groups, betas=(0.9, 0.98), weight_decay=0, fused=True)
         self.for_each = for_each
-        self.momenta = {weights: torch.zeros_like(weights) for weights in groups[0]["params"]}
+        self.momenta = {w: torch.zeros_like(w) for w in trained.values() if is_matrix(w)}
         self.register_step_pre_hook(self._step_matrices)
 
     def _step_matrices(self, *_: object) -> None:
-        list(self.for_each(self._step_matrix, self.momenta))
+        groups = [group for group in self.param_groups if group["params"][0] in self.momenta]
+        list(
+            self.for_each(lambda group: self._step_matrix(group["params"][0], group["lr"]), groups)
+        )
 
     @torch.no_grad()
-    def _step_matrix(self, weights: Tensor) -> None:
+    def _step_matrix(self, weights: Tensor, rate: float) -> None:
         """Uses up the gradient, so that AdamW then passes this matrix by."""
         gradient, weights.grad = weights.grad, None
         assert gradient is not None
-        rate = self.param_groups[0]["lr"]
         momentum = self.momenta[weights].lerp_(gradient, 1 - MOMENTUM)
         update = orthogonalised(gradient.lerp(momentum, MOMENTUM).flatten(1))
         weights.mul_(1 - rate * WEIGHT_DECAY)

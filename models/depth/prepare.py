@@ -1,6 +1,7 @@
 """Turns the public data sets, laid out as README.md describes, into training folders."""
 
 import argparse
+import itertools
 import random
 from collections.abc import Callable, Iterator
 from pathlib import Path
@@ -22,8 +23,10 @@ SUN3D_FOCAL_PX = 570.3
 SUN3D_HALLS = ("mit_gym_z_squash",)  # Fused depth past 6.5 m wraps round to near.
 REALSENSE_FOCAL_PX = 425.9
 ASSUMED_FOCAL_PER_WIDTH = 0.87  # 60 degrees, for photos that do not give their lens.
-COCO_PHOTOS = 40_000
-PAVEMENT_STRIDE = 5  # The frames come from video, so neighbours are near copies.
+COCO_PHOTOS = 4000
+COCO_DRAWN = 40_000
+SUN_PHOTO_STRIDE = 3
+PAVEMENT_STRIDE = 30  # The frames come from video, so neighbours are near copies.
 
 
 def nyu(root: Path) -> Iterator[Capture]:
@@ -78,7 +81,8 @@ def sun_held_out(root: Path) -> Iterator[Capture]:
 def sun_photos(root: Path) -> Iterator[Capture]:
     names = {photo.stem for photo in root.glob("sun/image/*.jpg")} - set(sun_cloud_names(root))
     captures = (sun_capture(root, name) for name in sorted(names))
-    return (capture for capture in captures if capture.bgr.shape[:2] != NYU_SHAPE_IN_SUN)
+    others = (capture for capture in captures if capture.bgr.shape[:2] != NYU_SHAPE_IN_SUN)
+    return itertools.islice(others, 0, None, SUN_PHOTO_STRIDE)
 
 
 def sensor_scenes(root: Path, pattern: str, focal_px: float, steps_per_m: int) -> Iterator[Capture]:
@@ -106,7 +110,7 @@ def without_lens(photos: list[Path]) -> Iterator[Capture]:
 
 def coco(root: Path) -> Iterator[Capture]:
     photos = sorted(root.glob("coco/train2017/*.jpg"))
-    return without_lens(random.Random(0).sample(photos, COCO_PHOTOS))
+    return without_lens(random.Random(0).sample(photos, COCO_DRAWN)[:COCO_PHOTOS])
 
 
 def pavements(root: Path) -> Iterator[Capture]:

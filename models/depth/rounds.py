@@ -1,12 +1,13 @@
 """One round of training, scheduled by the clock, that carries on from the last checkpoint."""
 
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from pathlib import Path
 
 import torch
 from torch import Tensor, nn
 
+THREADS = 4
 WARM_UP_SHARE = 0.04
 DECAY_SHARE = 0.7
 CHECKPOINTS = 5
@@ -28,10 +29,10 @@ def run_round(
     model: nn.Module,
     optimizer: torch.optim.Optimizer,
     find_gradients: Callable[[], Tensor],
-    report: Callable[[], str],
     seconds: float,
     checkpoint: Path,
-) -> None:
+) -> Iterator[str]:
+    """Yields a line of progress at each checkpoint, with the model ready to be measured."""
     peak_rates = [group["lr"] for group in optimizer.param_groups]
     parameters = list(model.parameters())
     started = time.monotonic()
@@ -49,7 +50,6 @@ def run_round(
         if progress >= (saved + 1) / CHECKPOINTS:
             saved += 1
             save(model.state_dict(), checkpoint)
-            print(f"{progress:.0%}, step {steps}, loss {loss.item():.3f}", flush=True)
             model.eval()
-            print(report(), flush=True)
+            yield f"{progress:.0%}, step {steps}, loss {loss.item():.3f}"
             model.train()

@@ -8,11 +8,11 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-INPUT_WIDTH, INPUT_HEIGHT = 160, 192
+INPUT_WIDTH, INPUT_HEIGHT = 128, 160
 OUTPUT_STRIDE = 4
 BACKBONE = "mobilenetv3_large_100.ra_in1k"
 TOKEN_WIDTH = 160
-TOKEN_GRID = (INPUT_HEIGHT // 32, INPUT_WIDTH // 32)
+POSITION_GRID = (6, 5)
 HEADS = 4
 SKIP_WIDTHS = (112, 40, 24)
 DECODER_WIDTHS = (96, 48, 24)
@@ -102,7 +102,7 @@ class Student(nn.Module):
         groups = (stem + stages[:2], stages[2:3], stages[3:5], stages[5:6])
         self.encoder = nn.ModuleList(nn.Sequential(*group) for group in groups)
         self.token_norm = nn.BatchNorm2d(TOKEN_WIDTH)
-        self.position = nn.Parameter(0.2 * torch.randn(1, math.prod(TOKEN_GRID), TOKEN_WIDTH))
+        self.position = nn.Parameter(0.2 * torch.randn(1, math.prod(POSITION_GRID), TOKEN_WIDTH))
         self.camera = nn.Sequential(nn.Linear(5, 64), nn.ReLU(), nn.Linear(64, TOKEN_WIDTH))
         self.attention = nn.Sequential(Attention(), Attention(), Attention())
         inputs = (TOKEN_WIDTH, *DECODER_WIDTHS[:-1])
@@ -118,10 +118,8 @@ class Student(nn.Module):
         return self.finish([quarter, self.encoder[1](quarter)], camera)
 
     def positions(self, grid: torch.Size) -> Tensor:
-        """Early rounds train on smaller pictures, which have fewer tokens."""
-        if grid == TOKEN_GRID:
-            return self.position
-        laid_out = self.position.mT.unflatten(2, TOKEN_GRID)
+        """Fitted to the map, because the first round trains on smaller pictures."""
+        laid_out = self.position.mT.unflatten(2, POSITION_GRID)
         return functional.interpolate(laid_out, grid, mode="bilinear").flatten(2).mT
 
     def finish(self, skips: list[Tensor], camera: Tensor) -> Prediction:

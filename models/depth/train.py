@@ -1,47 +1,48 @@
-"""Trains the student on measured depth, renders, and the photos that the teacher labelled."""
+"""Trains the student on the CPU: on small pictures first, and with its early layers fixed."""
 
 import argparse
-import time
+import copy
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
 import torch
 from torch import Tensor
 
 from depth import optics
-from depth.atlas import DEVICE, Atlas, Source
+from depth.atlas import Atlas, Source, from_codes
 from depth.chance import Dice
-from depth.held_out import HeldOut
+from depth.held_out import RANGE_M, HeldOut
 from depth.losses import beam, student_loss
 from depth.muon import Muon
-from depth.rounds import resume, run_round
-from depth.student import INPUT_HEIGHT, INPUT_WIDTH, OUTPUT_STRIDE, Student
+from depth.rounds import THREADS, resume, run_round
+from depth.student import INPUT_HEIGHT, INPUT_WIDTH, OUTPUT_STRIDE, Student, normalised
 from depth.views import pictures, random_views, truth_of
 
-SOURCES = [
-    Source("renders", 0.28, max_zoom=2.5),
-    Source("nyu", 0.07, max_zoom=8),
-    Source("sun-measured", 0.05, max_zoom=8),
-    Source("sun3d", 0.01, max_zoom=8),
-    Source("sun-photos", 0.29, max_zoom=7),
-    Source("pavements", 0.03, max_zoom=1.6),
-    Source("coco", 0.22, max_zoom=2),
+MEASURED_SOURCES = [
+    Source("renders", 0.19, max_zoom=1.6),
+    Source("renders-walking", 0.17, max_zoom=1.4),
+    Source("renders-tables", 0.07, max_zoom=1.4),
+    Source("nyu", 0.16, max_zoom=6),
+    Source("sun-measured", 0.12, max_zoom=6),
+    Source("sun3d", 0.012, max_zoom=6),
 ]
-PEOPLE_WEIGHT = 1.6
-FAR_M = 16.0
-CLOSE_SHARE = 0.42
+LABELLED_SOURCES = [
+    Source("sun-photos", 0.15, max_zoom=5),
+    Source("coco", 0.125, max_zoom=1.5),
+    Source("pavements", 0.012, max_zoom=1.3),
+]
+VIEWS_PER_THREAD = 16
+CLOSE_SHARE = 0.45
 FAULT_SHARE = 0.008
 
 
 def adopt_labels(atlas: Atlas, labels: Path) -> None:
-    """Waits for the file, so that the student can load and compile while the teacher works."""
-    print(f"Waiting for depth.label to write {labels}", flush=True)
-    while not labels.exists():
-        time.sleep(0.5)
-    for name, (codes, tangents, gravity) in torch.load(labels, map_location=DEVICE).items():
+    """Photos with something within the radar's range are drawn more often than distant scenes."""
+    for name, (codes, tangents) in torch.load(labels).items():
         rows = atlas.rows[name]
-        atlas.codes[rows], atlas.tangents[rows], atlas.gravity[rows] = codes, tangents, gravity
-        person_ahead = (beam(codes) < 0).float().mean((1, 2)) > 0.2
-        atlas.weights[rows] *= torch.where(person_ahead, PEOPLE_WEIGHT, 1.0)
+        atlas.codes[rows], atlas.tangents[rows] = codes, tangents
+        nearest_m = from_codes(beam(codes))[0].amin((1, 2))
+        atlas.weights[rows] *= torch.where(nearest_m < RANGE_M, 1.2, 0.6)
 
 
 def main() -> None:
@@ -49,45 +50,56 @@ def main() -> None:
     parser.add_argument("data", type=Path)
     parser.add_argument("checkpoints", type=Path)
     parser.add_argument("--seconds", type=float, required=True)
-    parser.add_argument("--batch", type=int, default=256)
     parser.add_argument("--rate", type=float, default=1.2e-3)
+    parser.add_argument("--size", type=int, nargs=2, default=(INPUT_WIDTH, INPUT_HEIGHT))
+    parser.add_argument("--labels", type=Path, help="depth.label's file: trains on every source")
+    parser.add_argument(
+        "--adapt-norms",
+        action="store_true",
+        help="use batch statistics, which a new decoder needs but which later blur the scale",
+    )
     args = parser.parse_args()
 
-    torch.backends.cudnn.benchmark = True
-    torch.set_float32_matmul_precision("high")
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
+    width, height = args.size
     checkpoint = args.checkpoints / "student.pt"
-    student = Student(pretrained=not checkpoint.exists()).to(DEVICE)
+    student = Student(pretrained=not checkpoint.exists())
     resume(student, checkpoint)
     torch.nn.utils.convert_conv2d_weight_memory_format(student, torch.channels_last)
-    atlas = Atlas(args.data, SOURCES)
-    held_out = HeldOut(args.data, INPUT_HEIGHT, INPUT_WIDTH)
+    early = copy.deepcopy(student.encoder[:2].requires_grad_(False)).eval()
+    trained = [weights for weights in student.parameters() if weights.requires_grad]
+    atlas = Atlas(args.data, MEASURED_SOURCES + (LABELLED_SOURCES if args.labels else []))
+    if args.labels:
+        adopt_labels(atlas, args.labels)
+    held_out = HeldOut(args.data, height, width)
     cut = torch.compile(pictures)
-    expose = torch.compile(optics.expose)
-    loss_of = torch.compile(student_loss)
-    predict = torch.compile(student, mode="reduce-overhead")
-    cells = (INPUT_HEIGHT // OUTPUT_STRIDE, INPUT_WIDTH // OUTPUT_STRIDE)
+
+    def share_of_batch(_: int) -> tuple[Tensor, ...]:
+        views = random_views(atlas, VIEWS_PER_THREAD, CLOSE_SHARE)
+        views.camera[:, 2:] *= Dice(VIEWS_PER_THREAD, 1).chance(0.5)
+        faults = optics.random_faults(views.is_close, FAULT_SHARE)
+        rgb = cut(atlas, views, height, width, aliased_share=0.3).contiguous()
+        rgb, sighted = optics.expose(optics.blur(rgb, faults, share=0.25), faults)
+        quarter = early[0](normalised(rgb))
+        prediction = student.finish([quarter, early[1](quarter)], views.camera)
+        truth = truth_of(atlas, views, height // OUTPUT_STRIDE, width // OUTPUT_STRIDE)
+        loss = student_loss(prediction, truth, sighted) / THREADS
+        return loss.detach(), *torch.autograd.grad(loss, trained)
 
     def find_gradients() -> Tensor:
-        torch.compiler.cudagraph_mark_step_begin()
-        views = random_views(atlas, args.batch, CLOSE_SHARE)
-        views.camera[:, 2:] *= Dice(args.batch, 1).chance(0.5)
-        faults = optics.random_faults(views.is_close, FAULT_SHARE)
-        rgb = cut(atlas, views, INPUT_HEIGHT, INPUT_WIDTH, aliased_share=0.3)
-        rgb, sighted = expose(optics.blur(rgb, faults, share=0.25), faults)
-        with torch.autocast(DEVICE.type, torch.bfloat16, enabled=rgb.is_cuda):
-            prediction = predict(rgb, views.camera)
-        loss = loss_of(prediction, truth_of(atlas, views, *cells, FAR_M), sighted)
-        loss.backward()
-        return loss
+        student.train(args.adapt_norms)
+        losses, *gradients = zip(*pool.map(share_of_batch, range(THREADS)), strict=True)
+        for weights, shares in zip(trained, gradients, strict=True):
+            weights.grad = sum(shares, torch.zeros_like(weights))
+        return torch.stack(losses).sum()
 
-    def report() -> str:
-        with torch.backends.cudnn.flags(enabled=True, benchmark=False):
-            return held_out.report(lambda rgb, camera: student(rgb, camera).log_depth)
-
-    find_gradients()  # Compiles every stage before the clock starts.
-    adopt_labels(atlas, args.checkpoints / "labels.pt")
-    optimizer = Muon(student, args.rate)
-    run_round(student, optimizer, find_gradients, report, args.seconds, checkpoint)
+    share_of_batch(0)  # Compiles before the threads and the clock start.
+    with ThreadPoolExecutor(THREADS) as pool:
+        optimizer = Muon(student, args.rate, pool.map)
+        for status in run_round(student, optimizer, find_gradients, args.seconds, checkpoint):
+            print(status)
+            held_out.report(lambda rgb, camera: student(rgb, camera).log_depth)
 
 
 if __name__ == "__main__":

@@ -16,6 +16,8 @@ from depth.chance import Dice
 from depth.frames import LABEL_SIDE
 
 NEAREST_M = 0.4
+FAR_M = 16.0
+NARROWEST_TANGENT = math.tan(math.radians(32 / 2))
 LONG_SIDE_TANGENTS = (math.tan(math.radians(54 / 2)), math.tan(math.radians(80 / 2)))
 
 
@@ -72,7 +74,9 @@ def random_views(atlas: Atlas, count: int, close_share: float) -> Views:
     homography = turn * with_one(tangents)[:, None, :] / with_one(whole)[:, :, None]
 
     to_ordinary_lens = dice.log_uniform(*LONG_SIDE_TANGENTS) / tangents.amax(1)
-    nearer_by = torch.where(dice.chance(0.6) & ~is_close, 1.0, to_ordinary_lens)
+    narrow_lens = dice.chance(0.25) & (tangents.amax(1) > NARROWEST_TANGENT)
+    keeps_lens = torch.where(is_close, narrow_lens, dice.chance(0.6))
+    nearer_by = torch.where(keeps_lens, 1.0, to_ordinary_lens)
     gravity = (atlas.gravity[rows][:, None, :] @ turn)[:, 0]
     # A small change of lens keeps the horizon in place; a close-up keeps its walls upright.
     gravity[:, 2] *= nearer_by.clamp(max=1.4)
@@ -126,10 +130,10 @@ def pictures(atlas: Atlas, views: Views, height: int, width: int, aliased_share:
     return ((a + b + c + d) / (4 * 255)).permute(0, 3, 1, 2)
 
 
-def truth_of(atlas: Atlas, views: Views, height: int, width: int, far_m: float) -> Truth:
+def truth_of(atlas: Atlas, views: Views, height: int, width: int) -> Truth:
     u, v, stretch = project(views, height, width, 0.0, 0.0)
     column, row = ((p * LABEL_SIDE).long().clamp(0, LABEL_SIDE - 1) for p in (u, v))
     depth_m, person = from_codes(atlas.codes[views.rows[:, None, None], row, column])
     known = (depth_m > 0) & (u >= 0) & (u <= 1) & (v >= 0) & (v <= 1)
     depth_m = depth_m / (stretch * views.nearer_by[:, None, None])
-    return Truth(depth_m.clamp(0.1, far_m).log(), known.float(), person.float())
+    return Truth(depth_m.clamp(0.1, FAR_M).log(), known.float(), person.float())
