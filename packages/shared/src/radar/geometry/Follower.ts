@@ -14,9 +14,10 @@ const MAX_CLIMB_M = 0.4;
 const FORGET_AFTER_MS = 500;
 const MAX_SPEED_M_PER_MS = 2.2 / 1000;
 /** How much a distance may change between frames through noise alone. */
-const NOISE_SHARE = 0.12;
+const NOISE_SHARE = 0.25;
 const MIN_SHARE_OF_COLUMNS = 0.015;
-const NEAR_SIDE_PERCENTILE = 0.2;
+/** The model blurs a thing into its background, so only its core is near. */
+const NEAR_SIDE_PERCENTILE = 0.05;
 /** The top and bottom of the picture, each as a share of its height. */
 const EDGE_SHARE = 0.06;
 

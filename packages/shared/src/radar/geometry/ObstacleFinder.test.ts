@@ -182,6 +182,12 @@ describe('following', () => {
     expect(sighting.distanceM).toBeGreaterThan(5);
   });
 
+  test('holds on when the model suddenly reads a table a third nearer', () => {
+    const pose = { pitchDeg: 5 };
+    const { find } = walkUpTo(table, 1.2, pose);
+    expect(find(roomDepth([table(0.8)], pose)).distanceM).toBeCloseTo(0.8, 1);
+  });
+
   test('never starts from outside the beam', () => {
     const find = finder();
     const view = roomDepth([lowBox(1.2)], { pitchDeg: 12 });

@@ -11,7 +11,7 @@ const MAX_SPEED_M_PER_S = 2.2;
 /** Each half of the window must close at this share of the whole's speed. */
 const MIN_HALF_SHARE = 0.25;
 const MAX_SCATTER_M = 0.02;
-const MAX_SCATTER_SHARE = 0.04;
+const MAX_SCATTER_SHARE = 0.07;
 
 export interface Approach {
   speedMPerS: number;
