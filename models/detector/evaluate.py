@@ -14,8 +14,8 @@ from detector.head import FixturesHead
 from detector.sources import FIXTURES
 from detector.views import View, load_views
 
-SURE_CELLS = 9
-SURE_CHANCES = (0.4, 0.5, 0.6, 0.7, 0.8, 0.85, 0.9, 0.95)
+SURE_CELLS = 6
+SURE_CHANCES = (0.4, 0.5, 0.6, 0.7, 0.8, 0.85, 0.9)
 PLAIN_SHARE = 0.08
 
 

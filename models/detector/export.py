@@ -25,7 +25,7 @@ from detector.sources import CABINET, DOOR, STAIRS, TABLE
 
 # COCO numbers its 80 classes from 1 to 90, with gaps.
 UNUSED_CLASSES = {0, 12, 26, 29, 30, 45, 66, 68, 69, 71, 83}
-# Windows and shelves are learnt as things that a door is not. They are too unsure to name.
+# Windows and shelves are learnt as things that a door is not. They are too unproven to name.
 SHIPPED_FIXTURES = [DOOR, STAIRS, CABINET, TABLE]
 CALIBRATION_FOLDERS = ("doordetect/images", "sun/images", "stairs/valid/images")
 CALIBRATION_PHOTOS_EACH = 4
@@ -51,7 +51,8 @@ class AppModel(nn.Module):
         self.head = head
         used = [number for number in range(CLASSES + 1) if number not in UNUSED_CLASSES]
         keep_outputs(self.detr.class_labels_classifier, used)
-        keep_outputs(head.classify, SHIPPED_FIXTURES)
+        for branch in (head.wide, head.local):
+            keep_outputs(branch.classify, SHIPPED_FIXTURES)
 
     def forward(self, pixels: Tensor) -> tuple[Tensor, Tensor]:
         rgba = pixels.float()

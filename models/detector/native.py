@@ -6,6 +6,7 @@ It needs Linux, and an environment of its own with tensorflow-cpu 2.17 and pillo
 """
 
 import argparse
+import ctypes
 import time
 from pathlib import Path
 
@@ -44,6 +45,8 @@ def main() -> None:
     for _ in range(VISITS):
         start_s = time.process_time()
         objects, fixtures = visit(arguments.model, pixels)
+        # Freed memory stays with the C library until it is asked for.
+        ctypes.CDLL(None).malloc_trim(0)
         peak_mb, kept_mb = (memory_mb(field) - before_mb for field in ("VmHWM", "VmRSS"))
         print(
             f"{time.process_time() - start_s:.2f} s, peak {peak_mb:.0f} MB, kept {kept_mb:.0f} MB"

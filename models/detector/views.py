@@ -36,4 +36,7 @@ def load_view(file: Path) -> View:
 
 
 def load_views(folder: Path) -> list[View]:
-    return [load_view(file) for file in sorted(folder.glob("*.pt"))]
+    files = sorted(folder.glob("*.pt"))
+    if not files:
+        raise SystemExit(f"{folder} has no cached views. Run detector.features first.")
+    return [load_view(file) for file in files]

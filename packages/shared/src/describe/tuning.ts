@@ -48,11 +48,11 @@ export const OBJECTS = {
 /** A cell with this chance of a fixture belongs to a region of it. */
 export const REGION_CHANCE = 0.4;
 /** A region is named when this many of its cells reach its kind's chance. */
-export const SURE_CELLS = 9;
+export const SURE_CELLS = 6;
 
 /** A chair splits a table's region in two, so furniture is not counted. */
 export const FIXTURES: Record<Fixture, { chance: number; most: number }> = {
-  door: { chance: 0.4, most: 3 },
+  door: { chance: 0.5, most: 3 },
   stairs: { chance: 0.5, most: 2 },
   cabinet: { chance: 0.9, most: 1 },
   'dining table': { chance: 0.85, most: 1 },
