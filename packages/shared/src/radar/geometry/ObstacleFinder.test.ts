@@ -123,6 +123,28 @@ describe('the floor', () => {
     expect(finder()(view).distanceM).toBeLessThan(1.3);
   });
 
+  test.each([true, false])(
+    'is not a table top with the real floor beneath it (gravity known: %s)',
+    knowsGravity => {
+      const top = box([-0.45, 0.45], [0.55, 0.6], 0.3, 2.5);
+      const view = roomDepth([top], { heightM: 1.55, pitchDeg: 30 });
+      expect(finder({ knowsGravity })(view).distanceM).toBeLessThan(2);
+    },
+  );
+
+  test('is not, without gravity, a plane that stops short of the feet', () => {
+    const clutter = box([-9, 9], [0, 0.3], 0.2, 0.7);
+    const view = roomDepth([clutter], { pitchDeg: 25 });
+    expect(finder({ knowsGravity: false })(view).distanceM).toBeLessThan(3);
+    expect(finder()(view).distanceM).toBeGreaterThan(5);
+  });
+
+  test('is still found beside a kerb', () => {
+    const pavement = box([-9, 0.3], [0, 0.14], 0, 25);
+    const view = roomDepth([pavement], { heightM: 1.3, pitchDeg: 25 });
+    expect(finder()(view).distanceM).toBeGreaterThan(5);
+  });
+
   test('is kept as an obstacle when it disagrees with gravity', () => {
     const ramp = roomDepth([], { pitchDeg: 35 });
     const level = { ...ramp, gravity: { x: 0, y: 1, z: 0 } };

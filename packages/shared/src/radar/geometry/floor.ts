@@ -18,6 +18,14 @@ const ON_PLANE_M = 0.06;
 const MIN_SHARE_OF_VIEW = 0.06;
 const MIN_AGREEMENT = Math.cos(toRadians(10));
 const REFITS = 2;
+/** Deeper than a kerb. Little of the view can lie that far under a floor. */
+const UNDER_M = 0.18;
+const MAX_SHARE_UNDER = 0.1;
+/** Farther out, the model's error alone can put a floor's cells under it. */
+const UNDER_WITHIN_M = 4.5;
+/** The picture's lowest fifth, across its middle half, is at the user's feet. */
+const FEET = { height: 0.2, width: 0.5 };
+const MIN_SHARE_AT_FEET = 0.7;
 
 /** The ways down that are tried when gravity is unknown. */
 const LIKELY_DOWNS = [0, 6, 12, 18, 24, 30, 36].map(pitchDeg => ({
@@ -63,6 +71,33 @@ function fullestLevel(points: readonly Vector[], down: Vector) {
   return best;
 }
 
+function isOn({ down, dropM }: Plane, point: Vector): boolean {
+  return Math.abs(dot(point, down) - dropM) <= ON_PLANE_M;
+}
+
+/** A desk top can pass for a floor, but the real one shows beneath it. */
+function isLowest({ down, dropM }: Plane, points: readonly Vector[]): boolean {
+  const under = points.filter(
+    point => point.z <= UNDER_WITHIN_M && dot(point, down) > dropM + UNDER_M,
+  );
+  return under.length <= MAX_SHARE_UNDER * SAMPLES_A_SIDE ** 2;
+}
+
+/** Without gravity, any slope of furniture fits a plane. A floor also reaches the user. */
+function reachesFeet(
+  plane: Plane,
+  points: readonly Vector[],
+  scene: Scene,
+): boolean {
+  const beside = -scene.columnSlopes[0] * FEET.width;
+  const below = -scene.rowSlopes[0] * (1 - 2 * FEET.height);
+  const atFeet = points.filter(
+    ({ x, y, z }) => Math.abs(x) <= beside * z && y >= below * z,
+  );
+  const onPlane = atFeet.filter(point => isOn(plane, point));
+  return onPlane.length > MIN_SHARE_AT_FEET * atFeet.length;
+}
+
 export function findFloor(scene: Scene, gravity: Vector | null): Plane | null {
   const points = samplePoints(scene);
   const guess = (gravity ? [gravity] : LIKELY_DOWNS)
@@ -71,10 +106,7 @@ export function findFloor(scene: Scene, gravity: Vector | null): Plane | null {
 
   let floor: Plane = guess;
   for (let refit = 0; refit < REFITS; refit++) {
-    const { down, dropM } = floor;
-    const onFloor = points.filter(
-      point => Math.abs(dot(point, down) - dropM) <= ON_PLANE_M,
-    );
+    const onFloor = points.filter(point => isOn(floor, point));
     const enough = onFloor.length >= MIN_SHARE_OF_VIEW * SAMPLES_A_SIDE ** 2;
     const fitted = enough ? fitPlane(onFloor) : null;
     if (!fitted) return null;
@@ -82,5 +114,10 @@ export function findFloor(scene: Scene, gravity: Vector | null): Plane | null {
   }
   const isLevel = dot(floor.down, guess.down) >= MIN_AGREEMENT;
   const isUnderfoot = floor.dropM >= MIN_DROP_M && floor.dropM <= MAX_DROP_M;
-  return isLevel && isUnderfoot ? floor : null;
+  const isFloor =
+    isLevel &&
+    isUnderfoot &&
+    isLowest(floor, points) &&
+    (gravity !== null || reachesFeet(floor, points, scene));
+  return isFloor ? floor : null;
 }
