@@ -37,7 +37,7 @@ class Measures(nn.Module):
 
     def forward(self, rgb: Tensor) -> Tensor:
         grey = functional.conv2d(rgb.permute(0, 3, 1, 2), self.luminance)
-        steps = functional.conv2d(grey, self.filters, stride=2)
+        steps = functional.conv2d(grey, self.filters)
         squares = steps * steps
         # Fourth powers let a few real edges outweigh wide plain areas and their noise.
         strength = (squares * squares).mean((2, 3)).sqrt().sqrt()
