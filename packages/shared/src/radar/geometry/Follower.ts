@@ -20,6 +20,8 @@ const MIN_SHARE_OF_COLUMNS = 0.015;
 const NEAR_SIDE_PERCENTILE = 0.05;
 /** The top and bottom of the picture, each as a share of its height. */
 const EDGE_SHARE = 0.06;
+const FULL_BEAM_SHARE = 0.8;
+const ONE_FACE_RATIO = 1.15;
 
 /** A cell that the user could walk into. */
 interface Spot {
@@ -74,6 +76,15 @@ function isCutOff(nearSide: Spot[], scene: Scene): boolean {
   return atEdge.length > 0.8 * nearSide.length;
 }
 
+/** Whether the beam is full of the followed thing's near side, as at a wall. */
+function isOneFace(found: Obstacle, followed: Obstacle, scene: Scene): boolean {
+  const { left, top, right, bottom } = beamBounds(scene);
+  return (
+    found.cells.length >= FULL_BEAM_SHARE * (right - left) * (bottom - top) &&
+    found.distanceM <= followed.distanceM * ONE_FACE_RATIO
+  );
+}
+
 export class Follower {
   private trail: Trail | null = null;
   private readonly reckoning = new Reckoning();
@@ -89,8 +100,8 @@ export class Follower {
     timestampMs: number,
   ): Obstacle | null {
     const spots = inTheWay(scene, ground);
-    const followed = this.findAgain(scene, spots, timestampMs);
     const foundCells = new Set(found?.cells);
+    const followed = this.findAgain(scene, spots, foundCells, timestampMs);
     const foundSpots = spots.filter(({ cell }) => foundCells.has(cell));
     if (foundSpots.length > 0) {
       const aheadM = ranked(foundSpots, 'aheadM', 0.5);
@@ -99,12 +110,15 @@ export class Follower {
         this.trail = { aheadM, topM, timestampMs };
       }
     }
-    return followed;
+    return found && followed && isOneFace(found, followed, scene)
+      ? found
+      : followed;
   }
 
   private findAgain(
     scene: Scene,
     spots: Spot[],
+    foundCells: Set<number>,
     timestampMs: number,
   ): Obstacle | null {
     const { trail, reckoning } = this;
@@ -125,7 +139,8 @@ export class Follower {
     this.trail = { ...trail, aheadM: distanceM, timestampMs };
     const seen = { distanceM, cells: same.map(({ cell }) => cell) };
     const nearSide = same.filter(({ aheadM }) => aheadM <= distanceM);
-    return isCutOff(nearSide, scene)
+    const isInBeam = same.some(({ cell }) => foundCells.has(cell));
+    return !isInBeam && isCutOff(nearSide, scene)
       ? reckoning.cutOff(seen, timestampMs)
       : reckoning.whole(seen, timestampMs);
   }

@@ -210,6 +210,33 @@ describe('following', () => {
     expect(find(roomDepth([table(0.8)], pose)).distanceM).toBeCloseTo(0.8, 1);
   });
 
+  test('works with neither gravity nor a floor', () => {
+    const pose = { heightM: 2.2 };
+    const shelf = aheadM => box([-0.6, 0.6], [1.7, 1.9], aheadM);
+    const { distanceM } = walkUpTo(shelf, 0.8, pose, { knowsGravity: false });
+    expect(distanceM).toBeCloseTo(0.8, 1);
+  });
+
+  test('never takes for the obstacle a strip of floor whose scale has drifted', () => {
+    const pose = { pitchDeg: 10, heightM: 1.5 };
+    const { find } = walkUpTo(wall, 1.2, pose);
+    const drifted = roomDepth([wall(1.5)], { ...pose, heightM: 1.25 });
+    // Too little of the floor is left to fit a plane to.
+    drifted.sensorDepth.metres.fill(NaN, 48 * 44, 48 * 61);
+    drifted.sensorDepth.metres.fill(1.4, 48 * 61);
+    expect(find(drifted).distanceM).toBeCloseTo(1.5, 1);
+  });
+
+  test('leaves a wall that fills the beam to the beam, though it seems to lean', () => {
+    const { find } = walkUpTo(wall, 0.8, { pitchDeg: 10 });
+    const leaning = {
+      ...painted((x, y) => 0.74 + y / 600),
+      gravity: roomDepth([], { pitchDeg: 10 }).gravity,
+    };
+    const readings = Array.from({ length: 8 }, () => find(leaning).distanceM);
+    readings.forEach(metres => expect(metres).toBeCloseTo(0.777, 2));
+  });
+
   test('never starts from outside the beam', () => {
     const find = finder();
     const view = roomDepth([lowBox(1.2)], { pitchDeg: 12 });

@@ -2,15 +2,16 @@
 import { clamp, mean, toDegrees } from '../../helpers/numbers';
 import type { DepthGrid, Vector } from '../../services';
 import { readBeam, type Obstacle } from './beam';
-import { findFloor, MIN_DROP_M } from './floor';
+import { findFloor, likelyDropM, MIN_DROP_M } from './floor';
 import { Follower } from './Follower';
 import type { Lens } from './lens';
 import type { Plane } from './plane';
-import { sceneOf } from './scene';
+import { sceneOf, type Scene } from './scene';
 
 const MAX_AZIMUTH_DEG = 30;
 /** Without gravity, how long the last floor still says which way is down. */
 const TILT_KEPT_MS = 3000;
+const UNDER_A_LEVEL_PHONE = { down: { x: 0, y: 1, z: 0 }, dropM: MIN_DROP_M };
 
 export interface DepthView {
   grid: DepthGrid;
@@ -37,7 +38,9 @@ export class ObstacleFinder {
     const inBeam = readBeam(scene, floor, maxRangeM);
     if (!inBeam) return null;
 
-    const ground = followObstacles ? (floor ?? this.likelyGround(view)) : null;
+    const ground = followObstacles
+      ? (floor ?? this.likelyGround(view, scene))
+      : null;
     const found = inBeam.distanceM <= maxRangeM ? inBeam : null;
     const followed =
       ground && this.follower.follow(scene, ground, found, timestampMs);
@@ -55,7 +58,12 @@ export class ObstacleFinder {
   }
 
   /** Where the floor should be while furniture hides it. It frees no cell. */
-  private likelyGround({ gravity, timestampMs }: DepthView): Plane | null {
+  private likelyGround(view: DepthView, scene: Scene): Plane {
+    const remembered = this.rememberedGround(view);
+    return { down: remembered.down, dropM: likelyDropM(scene, remembered) };
+  }
+
+  private rememberedGround({ gravity, timestampMs }: DepthView): Plane {
     const { lastFloor } = this;
     if (gravity) {
       return { down: gravity, dropM: lastFloor?.dropM ?? MIN_DROP_M };
@@ -63,6 +71,6 @@ export class ObstacleFinder {
     const isRecent =
       lastFloor &&
       Math.abs(timestampMs - lastFloor.timestampMs) <= TILT_KEPT_MS;
-    return isRecent ? lastFloor : null;
+    return isRecent ? lastFloor : UNDER_A_LEVEL_PHONE;
   }
 }

@@ -1,9 +1,9 @@
 // Finds the floor, so that a phone tipped down does not tick at bare ground.
 // In any doubt there is no floor, and every cell counts as an obstacle.
-import { toRadians } from '../../helpers/numbers';
+import { percentile, toRadians } from '../../helpers/numbers';
 import type { Vector } from '../../services';
 import { dot, fitPlane, type Plane } from './plane';
-import { isDepth, type Scene } from './scene';
+import { isDepth, reach, type Scene } from './scene';
 
 /** Anything lower is part of the floor. */
 export const FLOOR_THICKNESS_M = 0.12;
@@ -12,7 +12,7 @@ export const MIN_DROP_M = 0.85;
 const MAX_DROP_M = 1.65;
 
 const SAMPLES_A_SIDE = 20;
-const MAX_SAMPLE_DEPTH_M = 8;
+const MAX_FITTED_DEPTH_M = 8;
 const BAND_M = 0.04;
 const ON_PLANE_M = 0.06;
 const MIN_SHARE_OF_VIEW = 0.06;
@@ -22,10 +22,11 @@ const REFITS = 2;
 const UNDER_M = 0.18;
 const MAX_SHARE_UNDER = 0.1;
 /** Farther out, the model's error alone can put a floor's cells under it. */
-const UNDER_WITHIN_M = 4.5;
+const UNDER_PER_M = 0.07;
 /** The picture's lowest fifth, across its middle half, is at the user's feet. */
 const FEET = { height: 0.2, width: 0.5 };
 const MIN_SHARE_AT_FEET = 0.7;
+const MAX_DRIFT = 0.35;
 
 /** The ways down that are tried when gravity is unknown. */
 const LIKELY_DOWNS = [0, 6, 12, 18, 24, 30, 36].map(pitchDeg => ({
@@ -41,7 +42,7 @@ function samplePoints(scene: Scene): Vector[] {
     for (let across = 0.5; across < SAMPLES_A_SIDE; across++) {
       const column = Math.floor((across * scene.width) / SAMPLES_A_SIDE);
       const z = scene.metres[row * scene.width + column];
-      if (!isDepth(z) || z > MAX_SAMPLE_DEPTH_M) continue;
+      if (!isDepth(z)) continue;
       points.push({
         x: z * scene.columnSlopes[column],
         y: z * scene.rowSlopes[row],
@@ -78,7 +79,8 @@ function isOn({ down, dropM }: Plane, point: Vector): boolean {
 /** A desk top can pass for a floor, but the real one shows beneath it. */
 function isLowest({ down, dropM }: Plane, points: readonly Vector[]): boolean {
   const under = points.filter(
-    point => point.z <= UNDER_WITHIN_M && dot(point, down) > dropM + UNDER_M,
+    point =>
+      dot(point, down) - dropM > Math.max(UNDER_M, UNDER_PER_M * point.z),
   );
   return under.length <= MAX_SHARE_UNDER * SAMPLES_A_SIDE ** 2;
 }
@@ -98,8 +100,24 @@ function reachesFeet(
   return onPlane.length > MIN_SHARE_AT_FEET * atFeet.length;
 }
 
+/**
+ * How far down a floor that could not be fitted should be. The model's scale
+ * drifts between frames, so what lies near that level at the bottom of the
+ * picture counts for more than the memory.
+ */
+export function likelyDropM(scene: Scene, { down, dropM }: Plane): number {
+  const row = scene.height - 1;
+  const dropsM = scene.columnSlopes
+    .map((_, column) => reach(scene, column, row, down))
+    .filter(isDepth);
+  const lowestM = dropsM.length ? percentile(dropsM, 0.8) : 0;
+  const isFloorDeep = lowestM >= Math.max(MIN_DROP_M, dropM * (1 - MAX_DRIFT));
+  return isFloorDeep ? Math.min(lowestM, dropM) : dropM;
+}
+
 export function findFloor(scene: Scene, gravity: Vector | null): Plane | null {
-  const points = samplePoints(scene);
+  const everything = samplePoints(scene);
+  const points = everything.filter(({ z }) => z <= MAX_FITTED_DEPTH_M);
   const guess = (gravity ? [gravity] : LIKELY_DOWNS)
     .map(down => fullestLevel(points, down))
     .reduce((best, level) => (level.count > best.count ? level : best));
@@ -117,7 +135,7 @@ export function findFloor(scene: Scene, gravity: Vector | null): Plane | null {
   const isFloor =
     isLevel &&
     isUnderfoot &&
-    isLowest(floor, points) &&
+    isLowest(floor, everything) &&
     (gravity !== null || reachesFeet(floor, points, scene));
   return isFloor ? floor : null;
 }
