@@ -72,7 +72,7 @@ const light = {
       outline: '#0A3FB5',
     },
     glass: {
-      fill: '#FFFFFFC7',
+      fill: '#FFFFFFDB',
       pressed: '#D3E0FAEB',
       ink: '#0B0E14',
       outline: '#FFFFFF99',
@@ -120,7 +120,7 @@ const dark: Palette = {
       outline: '#A8CBFF',
     },
     glass: {
-      fill: '#1A1F2A99',
+      fill: '#1A1F2ACC',
       pressed: '#2A3345EB',
       ink: '#FFFFFF',
       outline: '#FFFFFF29',
