@@ -1,5 +1,5 @@
 // Random orders of everything that can go wrong, checked against a plain model
-// of what the user has been told. BAD_DAYS sets how many orders are tried.
+// of what the user has been told. BAD_DAYS and BAD_DAY_SEED choose the orders.
 import fc from 'fast-check';
 
 import { fakeDepthModel } from '../../../dev/fakes/fakeDepthModel';
@@ -234,7 +234,10 @@ test(
         await app.clock.advance(120_000);
         expect([app.clock.pendingTimers, held.size]).toEqual([0, 0]);
       }),
-      { seed: 7, numRuns: Number(process.env.BAD_DAYS ?? 200) },
+      {
+        seed: Number(process.env.BAD_DAY_SEED ?? 7),
+        numRuns: Number(process.env.BAD_DAYS ?? 200),
+      },
     ),
   3_600_000,
 );

@@ -81,7 +81,7 @@ export class ModeController {
     const radarWasRunning = this.radarRunning;
     this.radarRunning = inView && allowed && mode === 'walking';
 
-    if (inView && sayName) this.prompt(MODE_NAMES[mode]);
+    if (inView && sayName) this.prompt(MODE_NAMES[mode], { fleeting: true });
     if (!inView && radarWasRunning) this.prompt('Walking stopped');
 
     if (this.radarRunning) cues.play('start');

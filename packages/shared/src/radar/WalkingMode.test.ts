@@ -121,6 +121,15 @@ describe('blindness', () => {
     expect(app.view().level).toBe('medium');
   });
 
+  test('a distance that the warning cuts off is not said after it', async () => {
+    const app = await walking();
+    await app.film(1000, wall(0.9));
+    await app.clock.advance(1800);
+    await app.tap();
+    await app.clock.advance(5000);
+    expect(app.spoken()).toEqual(['Walking', '0.9 metres', CANT_SEE]);
+  });
+
   test('a stalled camera is opened again', async () => {
     const app = await walking();
     await app.film(500);

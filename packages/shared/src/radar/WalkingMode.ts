@@ -42,7 +42,7 @@ export class WalkingMode implements ModeRunner {
     return () => {
       answer?.cancel();
       const text = spokenDistance(this.view.get());
-      answer = visit.say({ text, urgency: 'prompt' });
+      answer = visit.say({ text, urgency: 'prompt', fleeting: true });
     };
   }
 

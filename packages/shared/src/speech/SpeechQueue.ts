@@ -16,6 +16,8 @@ export interface Utterance {
   urgency?: (typeof URGENCIES)[number];
   /** Replaces a waiting utterance of the same topic, never one being said. */
   topic?: string;
+  /** Dropped when broken into, as it would mislead after news of a fault. */
+  fleeting?: boolean;
   onStart?: () => void;
 }
 
@@ -74,6 +76,8 @@ export class SpeechQueue {
       .filter(other => other !== this.current?.entry)
       .forEach(other => other.end('cancelled'));
     const ahead = this.entries.filter(other => other.rank >= entry.rank);
+    const brokenInto = ahead.length === 0 ? this.current?.entry : null;
+    if (brokenInto?.fleeting) brokenInto.end('cancelled');
     this.entries.splice(ahead.length, 0, entry);
     this.advance();
   }
