@@ -130,6 +130,13 @@ describe('blindness', () => {
     expect(app.spoken()).toEqual(['Walking', '0.9 metres', CANT_SEE]);
   });
 
+  test('a camera frozen on its first frame does not put the warning off', async () => {
+    const app = await walking();
+    await app.clock.advance(1000);
+    await app.film(3000, () => ({ timestampMs: 0 }));
+    expect(app.timesOf(each => each.text === CANT_SEE)).toEqual([2000]);
+  });
+
   test('a stalled camera is opened again', async () => {
     const app = await walking();
     await app.film(500);

@@ -23,6 +23,7 @@ export class SightWatch {
   private reminders: Scope | null = null;
   private notice: Speech | null = null;
   private cancelDeadline: Cancel;
+  private sightings = 0;
   private seeingUntilMs = -Infinity;
   /** Whether the radar could see, at each of the latest samples. */
   private history: boolean[] = [];
@@ -36,6 +37,8 @@ export class SightWatch {
   }
 
   note(sighted: boolean): void {
+    // Nothing tells the age of a first frame: the camera may be frozen on it.
+    if (sighted && this.sightings++ === 0) return;
     const nowMs = this.visit.scope.now();
     this.seeingUntilMs = sighted ? nowMs + READING_LASTS_MS : -Infinity;
     if (!sighted) return;
