@@ -1,4 +1,4 @@
-"""Holds whole folders of frames on the training device, so that no step waits for the disk."""
+"""Holds whole folders of frames in memory, so that no step waits for the disk."""
 
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
@@ -20,16 +20,19 @@ from depth.frames import (
     to_label_size,
 )
 
-DEVICE = torch.device("cuda" if torch.cuda.is_available() else "cpu")
 FRAMES_PER_COPY = 256
 
 
 class Source(NamedTuple):
-    """A folder, its share of each batch, and how far its pictures may be enlarged."""
+    """A folder, its share of each batch, and how far its pictures may be enlarged.
+
+    Views of a `carried` folder keep their true scale, so that they teach how high a phone is held.
+    """
 
     name: str
     share: float = 1.0
     max_zoom: float = 1.0
+    carried: bool = False
 
 
 def to_codes(depth_m: Tensor, person: Tensor) -> Tensor:
@@ -58,6 +61,7 @@ class Atlas:
         frames: list[Frame] = []
         weights: list[float] = []
         zooms: list[float] = []
+        carried: list[bool] = []
         self.rows: dict[str, slice] = {}
         for source in sources:
             found = read_index(data / source.name)
@@ -65,14 +69,16 @@ class Atlas:
             frames += found
             weights += [source.share / len(found)] * len(found)
             zooms += [source.max_zoom] * len(found)
-        self.weights = torch.tensor(weights, device=DEVICE)
-        self.max_zoom = torch.tensor(zooms, device=DEVICE).float()
-        self.sizes = torch.tensor([[f.width, f.height] for f in frames], device=DEVICE)
-        self.gravity = torch.tensor([f.gravity for f in frames], device=DEVICE).float()
-        self.tangents = self.sizes / torch.tensor([[2.0 * f.focal_px] for f in frames]).to(DEVICE)
+            carried += [source.carried] * len(found)
+        self.carried = torch.tensor(carried)
+        self.weights = torch.tensor(weights)
+        self.max_zoom = torch.tensor(zooms).float()
+        self.sizes = torch.tensor([[f.width, f.height] for f in frames])
+        self.gravity = torch.tensor([f.gravity for f in frames]).float()
+        self.tangents = self.sizes / torch.tensor([[2.0 * f.focal_px] for f in frames])
         areas = self.sizes.prod(1)
         self.starts = areas.cumsum(0) - areas
-        self.pixels = torch.empty(int(areas.sum()), 3, dtype=torch.uint8, device=DEVICE)
+        self.pixels = torch.empty(int(areas.sum()), 3, dtype=torch.uint8)
         self.codes = self.pixels.new_empty(len(frames), LABEL_SIDE, LABEL_SIDE, dtype=torch.int16)
         self._fill(frames)
 

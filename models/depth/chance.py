@@ -1,11 +1,9 @@
-"""Random draws on the training device, one for each frame of a batch."""
+"""Random draws, one for each frame of a batch."""
 
 import math
 
 import torch
 from torch import Tensor
-
-from depth.atlas import DEVICE
 
 
 class Dice:
@@ -13,13 +11,13 @@ class Dice:
         self.shape = shape
 
     def uniform(self, low: float, high: float) -> Tensor:
-        return low + (high - low) * torch.rand(self.shape, device=DEVICE)
+        return low + (high - low) * torch.rand(self.shape)
 
     def log_uniform(self, low: float, high: float) -> Tensor:
         return self.uniform(math.log(low), math.log(high)).exp()
 
     def normal(self, deviation: float) -> Tensor:
-        return deviation * torch.randn(self.shape, device=DEVICE)
+        return deviation * torch.randn(self.shape)
 
     def chance(self, probability: float) -> Tensor:
         return self.uniform(0, 1) < probability

@@ -58,12 +58,13 @@ def check(content: bytes, model: AppModel, inputs: dict[str, Tensor]) -> None:
 @torch.no_grad()
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoint", type=Path)
+    parser.add_argument("checkpoints", type=Path, nargs="+", help="several are averaged")
     parser.add_argument("output", type=Path)
     args = parser.parse_args()
 
     student = Student()
-    student.load_state_dict(torch.load(args.checkpoint, map_location="cpu"))
+    states = [torch.load(checkpoint) for checkpoint in args.checkpoints]
+    student.load_state_dict({key: sum(s[key] for s in states) / len(states) for key in states[0]})
     model = AppModel(student).eval()
     torch.manual_seed(0)
     patches = functional.interpolate(torch.rand(1, 4, 6, 5), (INPUT_HEIGHT, INPUT_WIDTH))

@@ -52,7 +52,7 @@ class Muon(torch.optim.AdamW):
         )
 
     @torch.no_grad()
-    def _step_matrix(self, weights: Tensor, rate: float) -> None:
+    def _step_matrix(self, weights: nn.Parameter, rate: float) -> None:
         """Uses up the gradient, so that AdamW then passes this matrix by."""
         gradient, weights.grad = weights.grad, None
         assert gradient is not None

@@ -7,7 +7,6 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from depth.atlas import DEVICE
 from depth.chance import Dice
 
 BLUR_MARGIN_PX = 16
@@ -47,8 +46,8 @@ def blur(rgb: Tensor, faults: Faults, share: float) -> Tensor:
     angle = dice.uniform(0, math.pi)
 
     padded = functional.pad(rgb, (BLUR_MARGIN_PX,) * 4, mode="reflect")
-    down = torch.fft.fftfreq(padded.shape[-2], device=DEVICE)[:, None] * dice.log_uniform(0.7, 1.6)
-    across = torch.fft.rfftfreq(padded.shape[-1], device=DEVICE)
+    down = torch.fft.fftfreq(padded.shape[-2])[:, None] * dice.log_uniform(0.7, 1.6)
+    across = torch.fft.rfftfreq(padded.shape[-1])
     frequency_squared = down**2 + across**2
     response = (
         torch.exp(-2 * math.pi**2 * sigma_px**2 * frequency_squared)
@@ -61,8 +60,8 @@ def blur(rgb: Tensor, faults: Faults, share: float) -> Tensor:
 
 def shading(rgb: Tensor, dice: Dice) -> Tensor:
     """The log of uneven light: a slope, a soft wave and the lens's darker corners."""
-    x = torch.linspace(-1, 1, rgb.shape[-1], device=DEVICE)
-    y = torch.linspace(-1, 1, rgb.shape[-2], device=DEVICE)[:, None]
+    x = torch.linspace(-1, 1, rgb.shape[-1])
+    y = torch.linspace(-1, 1, rgb.shape[-2])[:, None]
     wave = torch.sin(dice.normal(2) * x + dice.normal(2) * y + dice.uniform(0, math.tau))
     slope = dice.normal(0.07) * x + dice.normal(0.07) * y
     return slope + dice.normal(0.05) * wave - dice.uniform(-0.1, 0.15).clamp(min=0) * (x**2 + y**2)

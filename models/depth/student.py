@@ -132,9 +132,6 @@ class Student(nn.Module):
         features = tokens.unflatten(1, features.shape[2:]).permute(0, 3, 1, 2)
         for refine in self.decoder:
             features = refine(features, skips.pop())
-        # Log depth in bfloat16 would move in steps of 1.5%.
-        with torch.autocast(camera.device.type, enabled=False):
-            maps = self.maps(features.float())
-            whole = self.whole(tokens.float().mean(1))
+        maps, whole = self.maps(features), self.whole(tokens.mean(1))
         log_scale = whole[:, 0:1].unsqueeze(-1) - log_spread(camera)
         return Prediction(maps[:, 0] + log_scale, maps[:, 1], maps[:, 2], whole[:, 1])

@@ -10,17 +10,16 @@ from torch import Tensor
 
 from depth import optics
 from depth.atlas import Atlas, Source, from_codes
-from depth.chance import Dice
-from depth.held_out import RANGE_M, HeldOut
-from depth.losses import beam, student_loss
+from depth.held_out import HeldOut
+from depth.losses import student_loss
 from depth.muon import Muon
 from depth.rounds import THREADS, resume, run_round
 from depth.student import INPUT_HEIGHT, INPUT_WIDTH, OUTPUT_STRIDE, Student, normalised
 from depth.views import pictures, random_views, truth_of
 
 MEASURED_SOURCES = [
-    Source("renders", 0.19, max_zoom=1.6),
-    Source("renders-walking", 0.17, max_zoom=1.4),
+    Source("renders", 0.17, max_zoom=1.6),
+    Source("renders-walking", 0.22, max_zoom=1.15, carried=True),
     Source("renders-tables", 0.07, max_zoom=1.4),
     Source("nyu", 0.16, max_zoom=6),
     Source("sun-measured", 0.12, max_zoom=6),
@@ -31,18 +30,21 @@ LABELLED_SOURCES = [
     Source("coco", 0.125, max_zoom=1.5),
     Source("pavements", 0.012, max_zoom=1.3),
 ]
+CAUTIOUS_SHARE_FACTORS = {"renders-tables": 2.4, "coco": 0.8}
 VIEWS_PER_THREAD = 16
+ROOM_SIZE_M = 7.0
 CLOSE_SHARE = 0.45
 FAULT_SHARE = 0.008
 
 
 def adopt_labels(atlas: Atlas, labels: Path) -> None:
-    """Photos with something within the radar's range are drawn more often than distant scenes."""
+    """Seldom draws an open-air photo with nobody near: the teacher reads those as too small."""
     for name, (codes, tangents) in torch.load(labels).items():
         rows = atlas.rows[name]
         atlas.codes[rows], atlas.tangents[rows] = codes, tangents
-        nearest_m = from_codes(beam(codes))[0].amin((1, 2))
-        atlas.weights[rows] *= torch.where(nearest_m < RANGE_M, 1.2, 0.6)
+        depth_m, person = from_codes(codes[:, ::4, ::4])
+        has_scale = (depth_m.amax((1, 2)) < ROOM_SIZE_M) | (person.float().mean((1, 2)) > 0.06)
+        atlas.weights[rows] *= torch.where(has_scale, 1.15, 0.2)
 
 
 def main() -> None:
@@ -58,6 +60,7 @@ def main() -> None:
         action="store_true",
         help="use batch statistics, which a new decoder needs but which later blur the scale",
     )
+    parser.add_argument("--cautious", action="store_true", help="stress near things read as far")
     args = parser.parse_args()
 
     torch.set_num_threads(1)
@@ -72,19 +75,23 @@ def main() -> None:
     atlas = Atlas(args.data, MEASURED_SOURCES + (LABELLED_SOURCES if args.labels else []))
     if args.labels:
         adopt_labels(atlas, args.labels)
+    if args.cautious:
+        for name, rows in atlas.rows.items():
+            atlas.weights[rows] *= CAUTIOUS_SHARE_FACTORS.get(name, 1)
     held_out = HeldOut(args.data, height, width)
     cut = torch.compile(pictures)
 
     def share_of_batch(_: int) -> tuple[Tensor, ...]:
         views = random_views(atlas, VIEWS_PER_THREAD, CLOSE_SHARE)
-        views.camera[:, 2:] *= Dice(VIEWS_PER_THREAD, 1).chance(0.5)
+        told_gravity = torch.where(atlas.carried[views.rows], 0.8, 0.4).bernoulli()
+        views.camera[:, 2:] *= told_gravity[:, None]
         faults = optics.random_faults(views.is_close, FAULT_SHARE)
         rgb = cut(atlas, views, height, width, aliased_share=0.3).contiguous()
         rgb, sighted = optics.expose(optics.blur(rgb, faults, share=0.25), faults)
         quarter = early[0](normalised(rgb))
         prediction = student.finish([quarter, early[1](quarter)], views.camera)
         truth = truth_of(atlas, views, height // OUTPUT_STRIDE, width // OUTPUT_STRIDE)
-        loss = student_loss(prediction, truth, sighted) / THREADS
+        loss = student_loss(prediction, truth, sighted, args.cautious) / THREADS
         return loss.detach(), *torch.autograd.grad(loss, trained)
 
     def find_gradients() -> Tensor:

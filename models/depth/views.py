@@ -11,7 +11,7 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from depth.atlas import DEVICE, Atlas, from_codes
+from depth.atlas import Atlas, from_codes
 from depth.chance import Dice
 from depth.frames import LABEL_SIDE
 
@@ -38,7 +38,7 @@ class Truth(NamedTuple):
 
 
 def rotation(angle: Tensor, first_axis: int, second_axis: int) -> Tensor:
-    matrix = torch.eye(3, device=DEVICE).repeat(len(angle), 1, 1)
+    matrix = torch.eye(3).repeat(len(angle), 1, 1)
     matrix[:, first_axis, first_axis] = matrix[:, second_axis, second_axis] = angle.cos()
     matrix[:, first_axis, second_axis] = angle.sin()
     matrix[:, second_axis, first_axis] = -angle.sin()
@@ -75,18 +75,20 @@ def random_views(atlas: Atlas, count: int, close_share: float) -> Views:
 
     to_ordinary_lens = dice.log_uniform(*LONG_SIDE_TANGENTS) / tangents.amax(1)
     narrow_lens = dice.chance(0.25) & (tangents.amax(1) > NARROWEST_TANGENT)
-    keeps_lens = torch.where(is_close, narrow_lens, dice.chance(0.6))
+    keeps_lens = torch.where(is_close, narrow_lens, dice.chance(0.6)) | atlas.carried[rows]
     nearer_by = torch.where(keeps_lens, 1.0, to_ordinary_lens)
     gravity = (atlas.gravity[rows][:, None, :] @ turn)[:, 0]
     # A small change of lens keeps the horizon in place; a close-up keeps its walls upright.
     gravity[:, 2] *= nearer_by.clamp(max=1.4)
     gravity += Dice(count, 3).normal(0.025) * gravity.norm(dim=1, keepdim=True)
+    # Ground brought nearer by zooming would teach that a phone can be held at knee height.
+    gravity *= ~((nearer_by > 1.2) & (gravity[:, 2] > 0.3))[:, None]
     camera = torch.cat([tangents * nearer_by[:, None], functional.normalize(gravity)], dim=1)
     return Views(rows, homography, camera, nearer_by, is_close)
 
 
 def whole_views(atlas: Atlas, rows: Tensor) -> Views:
-    ones = torch.ones(len(rows), device=DEVICE)
+    ones = torch.ones(len(rows))
     camera = torch.cat([atlas.tangents[rows], atlas.gravity[rows]], dim=1)
     return Views(rows, rotation(0 * ones, 0, 1), camera, ones, ones < 0)
 
@@ -95,8 +97,8 @@ def project(
     views: Views, height: int, width: int, shift_x: Tensor | float, shift_y: Tensor | float
 ) -> tuple[Tensor, Tensor, Tensor]:
     """Where each pixel falls in its frame, from 0 to 1, and the frame's depth over the view's."""
-    x = (torch.arange(width, device=DEVICE)[None, None, :] + 0.5 + shift_x) * (2 / width) - 1
-    y = (torch.arange(height, device=DEVICE)[None, :, None] + 0.5 + shift_y) * (2 / height) - 1
+    x = (torch.arange(width)[None, None, :] + 0.5 + shift_x) * (2 / width) - 1
+    y = (torch.arange(height)[None, :, None] + 0.5 + shift_y) * (2 / height) - 1
     matrix = views.homography[..., None, None]
     u, v, w = (matrix[:, i, 0] * x + matrix[:, i, 1] * y + matrix[:, i, 2] for i in range(3))
     return (u / w + 1) / 2, (v / w + 1) / 2, w
