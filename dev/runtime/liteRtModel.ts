@@ -1,6 +1,6 @@
 // A .tflite file on one thread of LiteRT.js, in a browser or in Node. Call
 // `loadLiteRt` first.
-import type { Model } from '@forefeel/shared';
+import { Turns, type Model } from '@forefeel/shared';
 import { loadAndCompile, Tensor, type TypedArray } from '@litertjs/core';
 
 export interface LiteRtModel extends Model {
@@ -15,7 +15,7 @@ export async function liteRtModel(
     cpuOptions: { numThreads: 1 },
   });
   const inputs = model.getInputDetails();
-  let lastRun: Promise<unknown> = Promise.resolve();
+  const turns = new Turns();
 
   const run: Model['run'] = async data => {
     const tensors: Tensor[] = [];
@@ -33,11 +33,7 @@ export async function liteRtModel(
 
   return {
     inputs,
-    run(data) {
-      const result = lastRun.then(() => run(data));
-      lastRun = result.catch(() => undefined);
-      return result;
-    },
-    dispose: () => void lastRun.then(() => model.delete()),
+    run: data => turns.take(() => run(data)),
+    dispose: () => void turns.take(() => model.delete()),
   };
 }

@@ -5,6 +5,7 @@ export * from './feedback/AlertPlayer';
 export * from './helpers/numbers';
 export * from './helpers/Scope';
 export * from './helpers/Store';
+export * from './helpers/Turns';
 export * from './modes/CameraAccess';
 export * from './modes/mode';
 export { TUTORIALS, WALKING_ADVICE } from './modes/tutorials';

@@ -2,6 +2,7 @@
 // over a fresh read, so a failed read never overwrites what is stored.
 import type { Scope } from '../helpers/Scope';
 import { Store, type Observable } from '../helpers/Store';
+import { Turns } from '../helpers/Turns';
 import type { RecordKey, RecordStorage } from '../services';
 
 const FORMAT_VERSION = 1;
@@ -24,7 +25,7 @@ export class StoredRecord<T extends object> implements Observable<T> {
   readonly subscribe: Observable<T>['subscribe'];
   private readonly value: Store<T>;
   private unsaved: Partial<T> | null = null;
-  private saving = Promise.resolve();
+  private readonly saves = new Turns();
 
   constructor(
     private readonly key: RecordKey,
@@ -48,7 +49,7 @@ export class StoredRecord<T extends object> implements Observable<T> {
   update(changes: Partial<T>): void {
     this.unsaved = { ...this.unsaved, ...changes };
     this.value.patch(this.parse({ ...this.get(), ...changes }));
-    this.saving = this.saving.then(() => this.save());
+    void this.saves.take(() => this.save());
   }
 
   private async read(): Promise<object> {

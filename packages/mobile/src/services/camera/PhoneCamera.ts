@@ -2,6 +2,7 @@
 // an iPhone has it; the library's depth on Android is unfinished.
 import {
   Store,
+  Turns,
   type Camera,
   type CameraFeed,
   type CameraPermission,
@@ -14,7 +15,6 @@ import {
   type CameraPreviewOutput,
 } from 'react-native-vision-camera';
 
-import { Turns } from '../Turns';
 import { PhoneFeed } from './PhoneFeed';
 import type { Rig } from './Session';
 import { DepthStream, PictureStream } from './streams';

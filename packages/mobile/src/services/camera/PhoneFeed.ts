@@ -5,12 +5,12 @@ import {
   type Cancel,
   type Frame,
   type Observable,
+  type Turns,
   type Vector,
 } from '@forefeel/shared';
 import type { CameraPreviewOutput } from 'react-native-vision-camera';
 
 import NativeForefeel from '../native/NativeForefeel';
-import type { Turns } from '../Turns';
 import { PhoneFrame } from './PhoneFrame';
 import { Session, type Rig } from './Session';
 import type { PictureCapture } from './worklets';

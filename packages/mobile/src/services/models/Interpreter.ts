@@ -1,15 +1,13 @@
 // One loaded .tflite file, made safe to call. Left to itself, fast-tflite lets
 // runs overlap, reuses its outputs, and runs on stale data when an input has
 // the wrong size.
-import type { Model } from '@forefeel/shared';
+import { Turns, type Model } from '@forefeel/shared';
 import {
   loadTensorflowModel,
   type Tensor,
   type TensorflowModelDelegate,
   type TfliteModel,
 } from 'react-native-fast-tflite';
-
-import { Turns } from '../Turns';
 
 export type Inputs = Parameters<Model['run']>[0];
 

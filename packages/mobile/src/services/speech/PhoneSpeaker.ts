@@ -1,9 +1,8 @@
 // The system's speech engine, held to voices that work offline.
-import type { Speaker } from '@forefeel/shared';
+import { Turns, type Speaker } from '@forefeel/shared';
 import Tts from '@iternio/react-native-tts';
 import { Platform } from 'react-native';
 
-import { Turns } from '../Turns';
 import { chooseVoice, offlineVoices, type OfflineVoice } from './voices';
 
 interface Utterance {
