@@ -1,13 +1,23 @@
 """The mixes of training views: which scenes are built, and where they are seen from."""
 
 from collections.abc import Callable
+from functools import partial
 from typing import NamedTuple
 
 from render.camera import Camera
+from render.people import crowd, person
 from render.places import PLACES, hazards
-from render.places.furniture import laden_table, stand_model
-from render.scene import Area, Scene
-from render.viewpoints import any_camera, table_camera, walking_camera
+from render.places.furniture import laden_table, stand_model, table
+from render.places.outdoors import flat_marks
+from render.scene import Area, Scene, Site, Tag
+from render.viewpoints import (
+    any_camera,
+    clear_way_camera,
+    last_steps_camera,
+    person_camera,
+    table_camera,
+    walking_camera,
+)
 
 # Each place's share of the views, and its shortest and longest length in metres.
 PLACE_MIX = {
@@ -19,6 +29,10 @@ PLACE_MIX = {
     "open_ground": (0.11, 8.0, 14.0),
     "backdrop": (0.1, 7.0, 10.0),
 }
+IN_THE_WAY: list[Callable[[Site], None]] = [
+    *[partial(table, with_chairs=False), partial(stand_model, kind="chair")] * 3,
+    *[person, hazards.pole, hazards.low_box, hazards.head_height_sign],
+]
 
 
 class Mix(NamedTuple):
@@ -46,6 +60,40 @@ def _place_with_hazards(scene: Scene) -> str:
         hazard(scene.anywhere())
     for _ in range(2):
         stand_model(scene.anywhere(), "chair")
+        table(scene.anywhere(), with_chairs=False)
+    return place
+
+
+def _things_in_the_way(scene: Scene) -> str:
+    """Each stands alone on open floor, with nothing beside it to lend it a size."""
+    dice, length_m = scene.dice, 13
+    place = dice.choice(("room", "office", "shop", "street", "open_ground"))
+    scene.lane = Area(-0.9, 0.9, -1, length_m)
+    PLACES[place](scene, length_m)
+    scene.subjects.clear()
+    for z in (2.5, 6.5, 10.5):
+        turn_deg = dice.turn_deg() if dice.chance(0.5) else dice.gauss(180, 20)
+        dice.choice(IN_THE_WAY)(scene.at(dice.within(0.3), 0, z, turn_deg).tagged(Tag.OBSTACLE))
+    return place
+
+
+def _clear_way(scene: Scene) -> str:
+    """A patch on the ground can pass for a box, and a joint that runs straight ahead for a pole."""
+    dice, length_m = scene.dice, 16
+    place = dice.choice(("room", "office", "shop", "corridor", *["street", "open_ground"] * 2))
+    scene.lane, scene.doorways_z = Area(-0.7, 0.7, -1, length_m), [dice.uniform(4, 12)]
+    PLACES[place](scene, length_m)
+    flat_marks(scene, scene.lane)
+    for _ in range(dice.randint(0, 2)):
+        line = scene.at(dice.within(0.3), 0, length_m / 2).shadowless()
+        line.box(scene.palette.paint(), (dice.log_uniform(0.008, 0.1), 0.003, length_m))
+    return place
+
+
+def _place_with_people(scene: Scene) -> str:
+    place = scene.dice.weighted({"street": 3, "open_ground": 4, "backdrop": 2, "shop": 1})
+    PLACES[place](scene, 10)
+    crowd(scene, 3)
     return place
 
 
@@ -59,5 +107,8 @@ def _room_of_tables(scene: Scene) -> str:
 MIXES = {
     "general": Mix(_any_place, any_camera, 0.1),
     "walking": Mix(_place_with_hazards, walking_camera, 0.3),
+    "last-steps": Mix(_things_in_the_way, last_steps_camera, 0.1),
+    "clear-ways": Mix(_clear_way, clear_way_camera, 0.1),
+    "people": Mix(_place_with_people, person_camera, 0),
     "tables": Mix(_room_of_tables, table_camera, 0),
 }

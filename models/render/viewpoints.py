@@ -10,7 +10,8 @@ from render.scene import Scene, Subject
 SUBJECTS = {
     "person": (11.0, 0.45, 5.5),
     "table": (3.0, 0.2, 2.8),
-    "furniture": (3.0, 0.35, 3.2),
+    "furniture": (2.5, 0.35, 3.2),
+    "chair": (1.0, 0.35, 3.2),
     "hazard": (3.5, 0.35, 3.5),
     "sign": (0.8, 0.4, 3.2),
     "stairs": (0.8, 0.3, 3.0),
@@ -20,14 +21,15 @@ SUBJECTS = {
 }
 WIDE_VIEW_SHARE = 0.33
 WALKED_AT = {
-    "wall": 5.0,
-    "door": 3,
+    "wall": 3.5,
+    "door": 2,
     "hazard": 5,
-    "person": 3,
-    "furniture": 3,
-    "table": 2,
-    "sign": 1,
-    "doorway": 3,
+    "person": 3.5,
+    "furniture": 1.5,
+    "chair": 3,
+    "table": 4,
+    "sign": 2,
+    "doorway": 9,
     "stairs": 0.5,
 }
 
@@ -121,11 +123,43 @@ def walking_camera(scene: Scene, long_side: int) -> Camera | None:
             subject = dice.choice(subjects)
             is_flat = subject.kind in ("wall", "door", "doorway", "sign")
             bearing_deg = subject.facing_deg + dice.gauss(0, 14 if is_flat else 70)
-            x, z = _away_from(subject, bearing_deg, subject.radius_m + dice.triangular(0.4, 5, 0.8))
+            x, z = _away_from(subject, bearing_deg, subject.radius_m + dice.triangular(0.2, 4, 0.8))
             heading_deg = bearing_deg + 180 + dice.gauss(0, 5)
         if scene.can_stand(x, z):
             position, lens = (x, dice.uniform(lowest_m, 1.5), z), _lens(dice, long_side, 1)
             return Camera(lens, position, heading_deg, dice.uniform(-2, 32), dice.gauss(0, 3))
+    return None
+
+
+def last_steps_camera(scene: Scene, long_side: int) -> Camera | None:
+    """Near enough to need a warning, and often held low: a table is then seen edge on."""
+    dice = scene.dice
+    subject, bearing_deg = dice.choice(scene.subjects), dice.choice((0, 180)) + dice.gauss(0, 18)
+    away_m = dice.uniform(0.6, 1.6) if dice.chance(0.7) else dice.uniform(1.6, 3.4)
+    x, z = _away_from(subject, bearing_deg, subject.radius_m + away_m)
+    position, heading_deg = (x, dice.triangular(0.88, 1.75, 0.88), z), bearing_deg + 180
+    aim_deg = (heading_deg + dice.gauss(0, 8), dice.uniform(-2, 32), dice.gauss(0, 3))
+    return Camera(_lens(dice, long_side, 1), position, *aim_deg) if scene.can_stand(x, z) else None
+
+
+def clear_way_camera(scene: Scene, long_side: int) -> Camera:
+    dice = scene.dice
+    position = (dice.within(0.2), dice.uniform(0.9, 1.55), dice.uniform(0, 11))
+    aim_deg = (dice.gauss(0, 3), dice.triangular(0, 34, 26), dice.gauss(0, 3))
+    return Camera(_lens(dice, long_side, 1), position, *aim_deg)
+
+
+def person_camera(scene: Scene, long_side: int) -> Camera | None:
+    """From any height, so that a person's size gives the distance, not their place in the frame."""
+    dice = scene.dice
+    people = [subject for subject in scene.subjects if subject.kind == "person"]
+    for subject in dice.sample(people, len(people)):
+        bearing_deg = dice.turn_deg()
+        x, z = _away_from(subject, bearing_deg, dice.log_uniform(0.7, 3.8))
+        if scene.can_stand(x, z):
+            position, lens = (x, dice.uniform(1.15, 2.05), z), _lens(dice, long_side, 0.35)
+            heading_deg = bearing_deg + 180 + dice.gauss(0, 6)
+            return Camera(lens, position, heading_deg, dice.gauss(7, 9), dice.gauss(0, 4))
     return None
 
 

@@ -25,7 +25,7 @@ def stand_model(site: Site, kind: str, against_wall: bool = False) -> None:
     mesh = site.scene.library.mesh(kind, site.dice)
     if against_wall:
         site = site.at(z=mesh.size_m[2] / 2 + 0.03)
-    if site.claim("furniture", tuple(mesh.size_m)):
+    if site.claim("chair" if kind == "chair" else "furniture", tuple(mesh.size_m)):
         put_model(site, mesh, 0.7 if kind == "vehicle" else None)
 
 

@@ -49,7 +49,7 @@ def _ground(scene: Scene, surface: Surface, level_m: float = 0) -> None:
     scene.at(y=level_m - 0.1).shadowless().box(surface, (GROUND_SIDE_M, 0.1, GROUND_SIDE_M))
 
 
-def _flat_marks(scene: Scene, area: Area) -> None:
+def flat_marks(scene: Scene, area: Area) -> None:
     """Covers and patches, which look like things but are only floor."""
     dice = scene.dice
     for index in range(dice.randint(0, 5)):
@@ -135,7 +135,7 @@ def street(scene: Scene, length_m: float) -> None:
         stand_model(road.at(x, 0, dice.uniform(-4, length_m + 8), dice.choice((0, 180))), "vehicle")
     x0, x1 = sorted((-side * inner_m, side * kerb_m))
     scene.walkable = Area(x0, x1, -1, length_m)
-    _flat_marks(scene, Area(x0 + 0.7, x1 - 0.7, 0, length_m))
+    flat_marks(scene, Area(x0 + 0.7, x1 - 0.7, 0, length_m))
     crowd(scene, dice.choice((0, 2, 4, 6, 8)))
     kerbside_x = side * (kerb_m - 0.3)
     _furnish(scene, Area(kerbside_x, kerbside_x, -3, length_m + 8), dice.randint(1, 7))
@@ -152,7 +152,7 @@ def open_ground(scene: Scene, length_m: float) -> None:
     if kind == "grass":
         flat.box(palette.pavement(), (dice.uniform(1.5, 3.5), 0.003, 120))
     else:
-        _flat_marks(scene, scene.walkable)
+        flat_marks(scene, scene.walkable)
     if dice.chance(0.5):
         _building(
             scene.at(dice.within(8), 0, length_m + dice.uniform(0, 12), 180), dice.uniform(8, 20)
