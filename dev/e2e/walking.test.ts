@@ -4,6 +4,8 @@ import { openHost } from './harness';
 
 const LEVELS = { 900: 'far', 500: 'medium', 250: 'near', 120: 'close' };
 const WALL_M = 3;
+/** Walked straight through, Far is over before its second tick. */
+const PAUSE_AT_M = 2.8;
 const STOP_SHORT_M = 0.4;
 const PACE_M_PER_S = 0.6;
 
@@ -17,14 +19,16 @@ function levelsOf(outputs) {
   return [...new Set(gapsMs.flatMap(gapMs => LEVELS[gapMs] ?? []))];
 }
 
-/** Stands for a moment, and then walks up to the wall. */
+/** Takes half a step, stands for a moment, and then walks up to the wall. */
 async function approachWall(host) {
+  await host.move({ forwardM: WALL_M - PAUSE_AT_M }, 400);
   await host.advance(1500);
   const startMs = await host.now();
-  const forwardM = WALL_M - STOP_SHORT_M;
+  const forwardM = PAUSE_AT_M - STOP_SHORT_M;
   await host.move({ forwardM }, (forwardM / PACE_M_PER_S) * 1000);
   await host.advance(500);
-  const distanceAt = atMs => WALL_M - ((atMs - startMs) / 1000) * PACE_M_PER_S;
+  const distanceAt = atMs =>
+    PAUSE_AT_M - ((atMs - startMs) / 1000) * PACE_M_PER_S;
   return { distanceAt, startMs, endMs: await host.now() };
 }
 

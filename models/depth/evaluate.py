@@ -7,27 +7,24 @@ from recognising one generator's marks.
 import argparse
 from collections import defaultdict
 from pathlib import Path
-from typing import Any
 
 import cv2
 import numpy as np
 import torch
 from ai_edge_litert.interpreter import Interpreter
-from numpy.typing import NDArray
 from torch import Tensor
 
-from depth.atlas import from_codes
 from depth.frames import Frame, read_image, read_index
 from depth.held_out import FOLDERS, RANGE_M
 from depth.losses import beam
-from depth.student import INPUT_HEIGHT, INPUT_WIDTH, OUTPUT_STRIDE
+from depth.student import INPUT_SIZE, OUTPUT_SIZE
+from depth.views import View, truth_of
 
 LEAST_CONFIDENCE = 0.4
 SPOIL_EVERY = 3
-CELLS = (INPUT_WIDTH // OUTPUT_STRIDE, INPUT_HEIGHT // OUTPUT_STRIDE)
 
 
-def read_beam(model: Interpreter, bgr: NDArray[Any], frame: Frame) -> Tensor:
+def read_beam(model: Interpreter, bgr: np.ndarray, frame: Frame) -> Tensor:
     """Depth, confidence and person for each cell of the beam, with gravity withheld."""
     rgba = cv2.cvtColor(bgr.clip(0, 255).astype(np.uint8), cv2.COLOR_BGR2RGBA)
     camera = np.array([frame.width, frame.height, 0, 0, 0], np.float32) / (2 * frame.focal_px)
@@ -38,7 +35,7 @@ def read_beam(model: Interpreter, bgr: NDArray[Any], frame: Frame) -> Tensor:
     return beam(maps[0].permute(2, 0, 1))
 
 
-def spoiled(bgr: NDArray[Any], random: np.random.Generator) -> dict[str, NDArray[Any]]:
+def spoiled(bgr: np.ndarray, random: np.random.Generator) -> dict[str, np.ndarray]:
     grain = random.normal(0, 2, bgr.shape)
     glow = cv2.blur(bgr, (99, 99)).mean(2, keepdims=True)
     smear = (25, 25) if random.random() < 0.5 else (61, 3)
@@ -56,18 +53,17 @@ def nearest(depth_m: Tensor, person: Tensor) -> tuple[float, bool]:
 
 
 def true_nearest(frame: Frame) -> tuple[float, bool]:
-    codes = read_image(frame.picture.with_suffix(".png"), cv2.IMREAD_UNCHANGED)
-    codes = cv2.resize(codes, CELLS, interpolation=cv2.INTER_NEAREST_EXACT)
-    depth_m, person = from_codes(beam(torch.from_numpy(codes.view(np.int16))))
-    return nearest(torch.where(depth_m > 0, depth_m, torch.nan), person)
+    whole = View(frame, homography=np.eye(3), camera=frame.tangents, nearer_by=1)
+    truth = torch.from_numpy(truth_of(whole, frame.read_codes(), OUTPUT_SIZE))
+    log_depth, known, person = beam(truth)
+    return nearest(torch.where(known > 0, log_depth.exp(), torch.nan), person)
 
 
 def measure(model: Interpreter, folder: Path) -> dict[str, list[float]]:
     results: dict[str, list[float]] = defaultdict(list)
     random = np.random.default_rng(0)
     for number, frame in enumerate(read_index(folder)):
-        size = (INPUT_WIDTH, INPUT_HEIGHT)
-        bgr = cv2.resize(read_image(frame.picture), size, interpolation=cv2.INTER_AREA)
+        bgr = cv2.resize(read_image(frame.picture), INPUT_SIZE, interpolation=cv2.INTER_AREA)
         depth_m, confidence, person = read_beam(model, bgr, frame)
         results["blind when ordinary"].append(float(confidence.median() < LEAST_CONFIDENCE))
         read_m, said_person = nearest(depth_m, person)

@@ -13,10 +13,14 @@ from ai_edge_quantizer import qtyping, quantizer
 from torch import Tensor, nn
 from torch.nn import functional
 
-from depth.student import INPUT_HEIGHT, INPUT_WIDTH, Student
+from depth.student import INPUT_HEIGHT, INPUT_WIDTH, Student, rays
 
 NEAREST_M, FARTHEST_M = 0.1, 30.0
-LARGE_LAYERS = r"Student_student/[\w.]+Sequential_(2|3|attention)/"
+# Held-out things within 0.7 m read too far, and a late warning is the worse fault. So all but the
+# ground, which the radar must find at its true height, is brought a little nearer.
+CAUTION = 0.04
+GROUND_BELOW_M, FADE_M = 0.85, 0.1
+LARGE_LAYERS = r"Student_student/[\w.]+(Sequential_[23]|coarse_context)/"
 TOLERANCE = 0.1
 
 
@@ -28,9 +32,10 @@ class AppModel(nn.Module):
         self.student = student
 
     def forward(self, pixels: Tensor, camera: Tensor) -> Tensor:
-        rgb = (pixels.float()[..., :3] * (1 / 255)).permute(0, 3, 1, 2)
-        log_depth, accurate, person, sighted = self.student(rgb, camera)
+        log_depth, accurate, person, sighted = self.student(pixels.float()[..., :3], camera)
         depth_m = log_depth.clamp(math.log(NEAREST_M), math.log(FARTHEST_M)).exp()
+        below_m = depth_m * rays(camera, *depth_m.shape[1:])[1].reshape(depth_m.shape)
+        depth_m = depth_m * (1 - CAUTION * ((GROUND_BELOW_M - below_m) / FADE_M).clamp(1e-3, 1))
         # Doubt about scale alone never goes under 0.5, so a plain wall stays an obstacle.
         confidence = sighted.sigmoid().reshape(1, 1, 1) * (0.5 + 0.5 * accurate.sigmoid())
         return torch.stack([depth_m, confidence, person.sigmoid()], dim=-1)
@@ -58,13 +63,12 @@ def check(content: bytes, model: AppModel, inputs: dict[str, Tensor]) -> None:
 @torch.no_grad()
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("checkpoints", type=Path, nargs="+", help="several are averaged")
+    parser.add_argument("checkpoint", type=Path)
     parser.add_argument("output", type=Path)
     args = parser.parse_args()
 
     student = Student()
-    states = [torch.load(checkpoint) for checkpoint in args.checkpoints]
-    student.load_state_dict({key: sum(s[key] for s in states) / len(states) for key in states[0]})
+    student.load_state_dict(torch.load(args.checkpoint))
     model = AppModel(student).eval()
     torch.manual_seed(0)
     patches = functional.interpolate(torch.rand(1, 4, 6, 5), (INPUT_HEIGHT, INPUT_WIDTH))

@@ -1,39 +1,35 @@
 """The folder format that every training source shares with the renderer's output.
 
-A folder holds ID.webp or ID.jpg, an ID.png of depth codes where depth was measured, and
-index-*.jsonl files that list each frame's size, focal length and gravity.
+A folder holds ID.jpg, an ID.png of depth codes where depth is known, and index-*.jsonl files that
+list each frame's size, focal length and gravity.
 """
 
 import json
 from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Any
+from typing import NamedTuple
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
-# A depth code is millimetres in the low 15 bits, 0 for unknown, with the top bit set on people.
-FAR_CODE = 0x7FFF
-PERSON_BIT = 0x8000
-LABEL_SIDE = 128
-DEPTH_STEPS_PER_LOG = 100
+from render.samples import FARTHEST_MM, PERSON_BIT
+
+LABEL_SIDE = 256
 
 
 @dataclass
 class Capture:
     """A photo with whatever its source knows about it. Gravity is in camera axes."""
 
-    bgr: NDArray[Any]
+    bgr: np.ndarray
     focal_px: float
     gravity: list[float] | None = None
-    depth_m: NDArray[Any] | None = None
-    person: NDArray[Any] | None = None
+    depth_m: np.ndarray | None = None
+    person: np.ndarray | None = None
 
 
-@dataclass(frozen=True)
-class Frame:
+class Frame(NamedTuple):
     """One line of a folder's index. Unknown gravity is all zeros."""
 
     picture: Path
@@ -42,30 +38,32 @@ class Frame:
     focal_px: float
     gravity: list[float]
 
+    @property
+    def tangents(self) -> np.ndarray:
+        """Of half the view, across and down."""
+        return np.array([self.width, self.height]) / (2 * self.focal_px)
 
-def read_image(path: Path, flags: int = cv2.IMREAD_COLOR) -> NDArray[Any]:
+    def read_codes(self) -> np.ndarray:
+        """Millimetres in the low 15 bits, 0 for unknown, with the top bit set on people."""
+        return read_image(self.picture.with_suffix(".png"), cv2.IMREAD_UNCHANGED)
+
+
+def read_image(path: Path, flags: int = cv2.IMREAD_COLOR) -> np.ndarray:
     image = cv2.imread(str(path), flags)
     if image is None:
         raise ValueError(f"{path} is missing or is not a picture")
     return image
 
 
-def to_label_size(values: NDArray[Any]) -> NDArray[Any]:
-    return cv2.resize(values, (LABEL_SIDE, LABEL_SIDE), interpolation=cv2.INTER_NEAREST_EXACT)
-
-
-def encode_depth(depth_m: NDArray[Any], person: NDArray[Any] | None) -> NDArray[np.uint16]:
-    """Rounds depth to steps of 1%, which is under the sensors' noise and halves the file."""
-    small = to_label_size(depth_m.astype(np.float32))
-    steps = np.round(np.log(small.clip(1e-3)) * DEPTH_STEPS_PER_LOG)
-    millimetres = np.where(small > 0, np.exp(steps / DEPTH_STEPS_PER_LOG) * 1000, 0)
-    codes = millimetres.clip(0, FAR_CODE).astype(np.uint16)
+def to_codes(depth_m: np.ndarray, person: np.ndarray | None) -> np.ndarray:
+    codes = (depth_m * 1000).clip(0, FARTHEST_MM).astype(np.uint16)
     if person is not None:
-        codes[to_label_size(person.astype(np.uint8)) > 0] |= PERSON_BIT
-    return codes
+        codes[person] |= PERSON_BIT
+    size = [min(side, LABEL_SIDE) for side in codes.shape[::-1]]
+    return cv2.resize(codes, size, interpolation=cv2.INTER_NEAREST_EXACT)
 
 
-def write_folder(folder: Path, captures: Iterable[Capture], long_side: int, quality: int) -> None:
+def write_folder(folder: Path, captures: Iterable[Capture], long_side: int = 640) -> None:
     """Writes the index last, so a folder that has one is complete."""
     folder.mkdir(parents=True, exist_ok=True)
     lines = []
@@ -73,9 +71,9 @@ def write_folder(folder: Path, captures: Iterable[Capture], long_side: int, qual
         name = f"{number:06}"
         scale = min(1.0, long_side / max(capture.bgr.shape))
         bgr = cv2.resize(capture.bgr, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
-        cv2.imwrite(str(folder / f"{name}.webp"), bgr, [cv2.IMWRITE_WEBP_QUALITY, quality])
+        cv2.imwrite(str(folder / f"{name}.jpg"), bgr, [cv2.IMWRITE_JPEG_QUALITY, 92])
         if capture.depth_m is not None:
-            cv2.imwrite(str(folder / f"{name}.png"), encode_depth(capture.depth_m, capture.person))
+            cv2.imwrite(str(folder / f"{name}.png"), to_codes(capture.depth_m, capture.person))
         entry = {
             "id": name,
             "width": bgr.shape[1],
@@ -91,9 +89,8 @@ def read_index(folder: Path) -> list[Frame]:
     indexes = sorted(folder.glob("index-*.jsonl"))
     entries = [json.loads(line) for index in indexes for line in index.read_text().splitlines()]
     if not entries:
-        raise FileNotFoundError(f"{folder} has no frames: run depth.prepare or render.views")
-    suffix = ".jpg" if (folder / f"{entries[0]['id']}.jpg").exists() else ".webp"
+        raise FileNotFoundError(f"{folder} has no frames: README.md says how to make it")
     return [
-        Frame(folder / f"{e['id']}{suffix}", e["width"], e["height"], e["focal_px"], e["gravity"])
+        Frame(folder / f"{e['id']}.jpg", e["width"], e["height"], e["focal_px"], e["gravity"])
         for e in entries
     ]

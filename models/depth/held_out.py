@@ -5,18 +5,19 @@ from pathlib import Path
 
 import torch
 from torch import Tensor
+from torch.utils.data import default_collate
 
-from depth.atlas import Atlas, Source
 from depth.losses import beam
-from depth.views import pictures, random_views, truth_of
+from depth.sources import Mixture, Source
+from depth.views import Size, picture_of
+from render.dice import Dice
 
 FOLDERS = (
     Source("held-out-realsense", max_zoom=5),
     Source("held-out-sun", max_zoom=5),
     Source("held-out-renders", max_zoom=2),
+    Source("held-out-walking", carried=True),
 )
-VIEWS_PER_FRAME = 4
-MOST_VIEWS = 256
 RANGE_M = 3.0
 
 LogDepthOf = Callable[[Tensor, Tensor], Tensor]
@@ -28,28 +29,26 @@ def beam_m(log_depth: Tensor, known: Tensor) -> Tensor:
 
 
 class HeldOut:
-    def __init__(self, data: Path, height: int, width: int) -> None:
-        self.sets = []
+    """Only the views of a carried phone are told gravity."""
+
+    def __init__(self, data: Path, size: Size, cells: Size, count: int) -> None:
+        self.sets = {}
         for source in FOLDERS:
-            atlas = Atlas(data, [source])
-            with torch.random.fork_rng():
-                torch.manual_seed(0)
-                count = min(MOST_VIEWS, VIEWS_PER_FRAME * len(atlas.codes))
-                views = random_views(atlas, count, close_share=0.4)
-            views.camera[:, 2:] = 0
-            rgb = pictures(atlas, views, height, width, aliased_share=0)
-            self.sets.append((source.name, atlas, views, rgb))
+            mixture, dice = Mixture(data, [source]), Dice(0)
+            examples = (mixture.draw(dice, cells) for _ in range(count))
+            pixels, camera, truth = default_collate(
+                [(picture_of(e.view, size), e.view.camera, e.truth) for e in examples]
+            )
+            camera[:, 2:] *= source.carried
+            self.sets[source.name] = pixels, camera, truth
 
     @torch.no_grad()
-    def report(self, log_depth_of: LogDepthOf) -> None:
-        for name, atlas, views, rgb in self.sets:
-            log_depth = torch.cat(list(map(log_depth_of, rgb.split(64), views.camera.split(64))))
-            _, height, width = log_depth.shape
-            truth = truth_of(atlas, views, height, width)
-            true_m = beam_m(truth.log_depth, truth.known)
-            error = (beam_m(log_depth, truth.known) / true_m - 1).abs().clamp(max=1)
-            wide, close = (
-                error[(true_m <= RANGE_M) & kind].mean()
-                for kind in (~views.is_close, views.is_close)
-            )
-            print(f"  {name}: wide views {wide:.1%}, close views {close:.1%}", flush=True)
+    def report(self, log_depth_of: LogDepthOf) -> str:
+        figures = []
+        for name, (pixels, camera, truth) in self.sets.items():
+            log_depth = torch.cat(list(map(log_depth_of, pixels.split(16), camera.split(16))))
+            true_depth, known, _ = truth.unbind(1)
+            true_m = beam_m(true_depth, known)
+            error = (beam_m(log_depth, known) / true_m - 1).abs().clamp(max=1)
+            figures.append(f"{name} {error[true_m <= RANGE_M].mean():.1%}")
+        return ", ".join(figures)

@@ -3,8 +3,7 @@
 Torch's own Muon takes no convolutions, and works in bfloat16, which most CPUs only emulate.
 """
 
-from collections.abc import Callable, Iterator
-from typing import Any
+from collections import defaultdict
 
 import torch
 from torch import Tensor, nn
@@ -12,7 +11,7 @@ from torch import Tensor, nn
 MOMENTUM = 0.92
 WEIGHT_DECAY = 0.03
 SMALLEST_MATRIX_SIDE = 16
-RATE_FACTORS = {"decoder": 3, "maps": 3}  # Small layers that start from nothing.
+RATE_FACTORS = {"decoder": 2, "fine_context": 2, "maps": 2}  # Small layers have large weights.
 
 
 def orthogonalised(matrix: Tensor) -> Tensor:
@@ -27,29 +26,28 @@ def orthogonalised(matrix: Tensor) -> Tensor:
     return matrix
 
 
-def is_matrix(weights: Tensor) -> bool:
-    return weights.ndim > 1 and min(weights.shape[:2]) >= SMALLEST_MATRIX_SIDE
+def is_matrix(name: str, weights: Tensor) -> bool:
+    """The squeeze-and-excite layers are left out: they are half of the cost, for little gain."""
+    is_large = weights.ndim > 1 and min(weights.shape[:2]) >= SMALLEST_MATRIX_SIDE
+    return is_large and ".se." not in name
 
 
 class Muon(torch.optim.AdamW):
-    def __init__(
-        self, model: nn.Module, rate: float, for_each: Callable[..., Iterator[Any]] = map
-    ) -> None:
+    def __init__(self, model: nn.Module, rate: float) -> None:
         trained = {name: w for name, w in model.named_parameters() if w.requires_grad}
-        groups = [
-            {"params": [weights], "lr": rate * RATE_FACTORS.get(name.split(".")[0], 1)}
-            for name, weights in trained.items()
-        ]
+        by_factor = defaultdict(list)
+        for name, weights in trained.items():
+            by_factor[RATE_FACTORS.get(name.split(".")[0], 1)].append(weights)
+        groups = [{"params": group, "lr": rate * factor} for factor, group in by_factor.items()]
         super().__init__(groups, betas=(0.9, 0.98), weight_decay=0, fused=True)
-        self.for_each = for_each
-        self.momenta = {w: torch.zeros_like(w) for w in trained.values() if is_matrix(w)}
+        self.momenta = {w: torch.zeros_like(w) for name, w in trained.items() if is_matrix(name, w)}
         self.register_step_pre_hook(self._step_matrices)
 
     def _step_matrices(self, *_: object) -> None:
-        groups = [group for group in self.param_groups if group["params"][0] in self.momenta]
-        list(
-            self.for_each(lambda group: self._step_matrix(group["params"][0], group["lr"]), groups)
-        )
+        for group in self.param_groups:
+            for weights in group["params"]:
+                if weights in self.momenta:
+                    self._step_matrix(weights, group["lr"])
 
     @torch.no_grad()
     def _step_matrix(self, weights: nn.Parameter, rate: float) -> None:

@@ -1,111 +1,118 @@
-"""Makes clean views look like a phone's: blurred, tinted, dim and noisy, and at times unusable."""
+"""Makes a clean view look like a phone's: blurred, tinted, dim and noisy, and at times unusable."""
 
 import math
-from typing import NamedTuple
 
-import torch
-from torch import Tensor
-from torch.nn import functional
+import cv2
+import numpy as np
 
-from depth.chance import Dice
+from render.dice import Dice
 
-BLUR_MARGIN_PX = 16
-BLACK_LEVEL = 0.035
+FAULT_SHARES = {"none": 0.96, "covered": 0.006, "black": 0.006, "blown": 0.006, "smeared": 0.022}
+BLURRED_SHARE = 0.14
+BLACK_LEVEL = 0.035 * 255
 BLOWN_SHARE = 0.85
-SMEAR_CONTRAST = 0.06
+SMEAR_CONTRAST = 0.06 * 255
+GRAIN = np.random.default_rng(0).standard_normal(1 << 20, np.float32)
 
 
-class Faults(NamedTuple):
-    """Which frames of a batch to spoil, and how."""
-
-    covered: Tensor
-    black: Tensor
-    blown: Tensor
-    smeared: Tensor
-
-
-def random_faults(is_close: Tensor, share_of_each: float) -> Faults:
-    kind = (Dice(len(is_close), 1, 1, 1).uniform(0, 1) / share_of_each).floor()
-    return Faults(kind == 0, kind == 1, kind == 2, (kind // 3 == 1) & ~is_close.view(-1, 1, 1, 1))
+def streaked(rgb: np.ndarray, length_px: float, dice: Dice) -> np.ndarray:
+    angle, reach = dice.uniform(0, math.pi), math.ceil(length_px / 2)
+    points = np.outer([math.cos(angle), math.sin(angle)], np.linspace(-0.5, 0.5, 4 * reach))
+    taps = np.arange(-reach, reach + 1)
+    across, down = np.maximum(0, 1 - np.abs(length_px * points[..., None] - taps))
+    return cv2.filter2D(rgb, -1, down.T @ across / len(down))
 
 
-def no_faults(count: int) -> Faults:
-    never = Dice(count, 1, 1, 1).chance(0)
-    return Faults(never, never, never, never)
+def defocused(rgb: np.ndarray, sigma_px: float, dice: Dice) -> np.ndarray:
+    return cv2.GaussianBlur(rgb, (0, 0), sigma_px, None, sigma_px * dice.log_uniform(0.7, 1.6))
 
 
-def blur(rgb: Tensor, faults: Faults, share: float) -> Tensor:
-    """Defocuses and streaks views at any distance, so that softness cannot pass for nearness."""
-    dice = Dice(len(rgb), 1, 1, 1)
-    side = rgb.shape[-1]
-    sigma_px = side * dice.log_uniform(0.003, 0.022) * dice.chance(share)
-    streak_px = side * dice.log_uniform(0.01, 0.1) * dice.chance(share * 0.7)
-    greasy = dice.chance(0.6)
-    sigma_px = torch.where(faults.smeared & greasy, side * dice.log_uniform(0.04, 0.12), sigma_px)
-    streak_px = torch.where(faults.smeared & ~greasy, side * dice.uniform(0.25, 0.6), streak_px)
-    angle = dice.uniform(0, math.pi)
-
-    padded = functional.pad(rgb, (BLUR_MARGIN_PX,) * 4, mode="reflect")
-    down = torch.fft.fftfreq(padded.shape[-2])[:, None] * dice.log_uniform(0.7, 1.6)
-    across = torch.fft.rfftfreq(padded.shape[-1])
-    frequency_squared = down**2 + across**2
-    response = (
-        torch.exp(-2 * math.pi**2 * sigma_px**2 * frequency_squared)
-        * torch.sinc(streak_px * (across * angle.cos() + down * angle.sin()))
-        * (1 + dice.uniform(-0.8, 0.8).clamp(min=0) * (1 - torch.exp(-15 * frequency_squared)))
-    )
-    blurred = torch.fft.irfft2(torch.fft.rfft2(padded) * response, s=padded.shape[-2:])
-    return blurred[..., BLUR_MARGIN_PX:-BLUR_MARGIN_PX, BLUR_MARGIN_PX:-BLUR_MARGIN_PX]
+def blur(rgb: np.ndarray, smeared: bool, dice: Dice) -> np.ndarray:
+    """Softens views at any distance, so that softness cannot pass for nearness."""
+    side = rgb.shape[1]
+    if smeared and dice.chance(0.6):
+        return defocused(rgb, side * dice.log_uniform(0.04, 0.12), dice)
+    if smeared:
+        return streaked(defocused(rgb, 1, dice), side * dice.uniform(0.25, 0.7), dice)
+    if dice.chance(BLURRED_SHARE):
+        rgb = defocused(rgb, side * dice.log_uniform(0.003, 0.022), dice)
+    if dice.chance(BLURRED_SHARE):
+        rgb = streaked(rgb, side * dice.log_uniform(0.01, 0.1), dice)
+    sharpening = max(0, dice.within(0.8))
+    return cv2.addWeighted(rgb, 1 + sharpening, cv2.GaussianBlur(rgb, (3, 3), 0), -sharpening, 0)
 
 
-def shading(rgb: Tensor, dice: Dice) -> Tensor:
-    """The log of uneven light: a slope, a soft wave and the lens's darker corners."""
-    x = torch.linspace(-1, 1, rgb.shape[-1])
-    y = torch.linspace(-1, 1, rgb.shape[-2])[:, None]
-    wave = torch.sin(dice.normal(2) * x + dice.normal(2) * y + dice.uniform(0, math.tau))
-    slope = dice.normal(0.07) * x + dice.normal(0.07) * y
-    return slope + dice.normal(0.05) * wave - dice.uniform(-0.1, 0.15).clamp(min=0) * (x**2 + y**2)
+def recolour(rgb: np.ndarray, dice: Dice) -> np.ndarray:
+    """From bytes to floats of about 0 to 1."""
+    same = np.eye(3)
+    hue = same + (np.roll(same, dice.side(), 0) - same) * dice.random() * dice.chance(0.15)
+    rgb = cv2.transform(rgb, 1 / 3 + (hue - 1 / 3) * dice.log_uniform(0.55, 1.6))
+    tones = np.linspace(0, 1, 256)[None, :, None] ** dice.log_uniform(0.72, 1.4)
+    balance = np.exp([dice.gauss(0, 0.05) for _ in range(3)])
+    return cv2.LUT(rgb, (tones * balance).astype(np.float32))
 
 
-def recolour(rgb: Tensor, dice: Dice) -> Tensor:
-    other_hue = torch.where(dice.chance(0.5), rgb.roll(1, 1), rgb.roll(2, 1))
-    rgb = torch.lerp(rgb, other_hue, dice.uniform(0, 1) * dice.chance(0.15))
-    grey = rgb.mean(1, keepdim=True)
-    rgb = (grey + (rgb - grey) * dice.log_uniform(0.55, 1.6)).clamp(1e-4, 1)
-    return rgb ** dice.log_uniform(0.72, 1.4) * Dice(len(rgb), 3, 1, 1).normal(0.05).exp()
+def shading(shape: tuple[int, ...], strength: float, dice: Dice) -> np.ndarray:
+    """Uneven light: a slope, a soft wave and the lens's darker corners."""
+    x = np.linspace(-1, 1, 16, dtype=np.float32)
+    y = x[:, None]
+    wave = np.sin(dice.gauss(0, 2) * x + dice.gauss(0, 2) * y + dice.uniform(0, math.tau))
+    slope = dice.gauss(0, 0.07) * x + dice.gauss(0, 0.07) * y
+    corners = max(0, dice.uniform(-0.1, 0.15)) * (x**2 + y**2)
+    light = np.exp(strength * (slope + dice.gauss(0, 0.05) * wave - corners))
+    return cv2.cvtColor(cv2.resize(light, shape[1::-1]), cv2.COLOR_GRAY2RGB)
 
 
-def cover(rgb: Tensor, dice: Dice) -> Tensor:
+def cover(shape: tuple[int, ...], dice: Dice) -> np.ndarray:
     """A finger over the lens glows red. A coat or a pocket is nearly black."""
     red = dice.log_uniform(0.08, 1.0)
     green = red * dice.uniform(0, 0.33)
-    finger = torch.cat([red, green, green * dice.uniform(0.2, 1.1)], dim=1)
-    colour = torch.where(dice.chance(0.7), finger, dice.uniform(0, 0.06))
-    return colour * (dice.uniform(0, 5) * shading(rgb, dice)).exp()
+    finger = [red, green, green * dice.uniform(0.2, 1.1)]
+    colour = np.array(finger if dice.chance(0.7) else dice.uniform(0, 0.06), np.float32)
+    return colour * shading(shape, dice.uniform(0, 5), dice)
 
 
-def expose(rgb: Tensor, faults: Faults) -> tuple[Tensor, Tensor]:
-    """Gives the frames as a sensor would record them, and 1 for each that can still be read."""
-    dice = Dice(len(rgb), 1, 1, 1)
-    whole = (1, 2, 3)
-    rgb = recolour(rgb, dice) * (shading(rgb, dice) * dice.chance(0.7)).exp()
-    metered = (0.47 / rgb.mean(whole, keepdim=True)).clamp(0.5, 2)
-    gain = torch.where(dice.chance(0.4), metered, 1.0) * dice.log_uniform(0.7, 1.25)
-    gain = torch.where(dice.chance(0.1), gain * dice.uniform(0.2, 0.6), gain)
-    gain = torch.where(faults.black, dice.uniform(0, 0.06), gain)
-    rgb = torch.where(faults.blown, rgb * dice.uniform(2, 12) + dice.uniform(0, 1), rgb * gain)
-    rgb = rgb + (1 - rgb) * gain * dice.uniform(-0.3, 0.12).clamp(min=0)
-    rgb = torch.where(faults.covered, cover(rgb, dice), rgb)
-    grain = torch.randn_like(rgb[:, :1]) + dice.uniform(0, 1) * torch.randn_like(rgb)
-    rgb = rgb + grain * dice.log_uniform(0.001, 0.03) * dice.chance(0.7)
-    rgb = (rgb.clamp(0, 1) * 255).round() / 255
+def expose(light: np.ndarray, fault: str, dice: Dice) -> np.ndarray:
+    if fault == "covered":
+        return cover(light.shape, dice)
+    if fault == "black":
+        return light * dice.uniform(0, 0.06)
+    if fault == "blown":
+        return light * dice.uniform(2, 12) + dice.random()
+    gain = dice.log_uniform(0.78, 1.28)
+    if dice.chance(0.4):
+        gain *= 0.47 / min(0.94, max(0.235, float(light.mean())))
+    if dice.chance(0.15):
+        gain *= dice.uniform(0.3, 0.65)
+    haze = max(0, dice.uniform(-0.3, 0.12))
+    return light * (gain * (1 - haze)) + gain * haze
 
-    grey = rgb.mean(1, keepdim=True)
+
+def grain(shape: tuple[int, ...], dice: Dice) -> np.ndarray:
+    def noise(shape: tuple[int, ...]) -> np.ndarray:
+        return GRAIN[dice.randrange(len(GRAIN) // 2) :][: math.prod(shape)].reshape(shape)
+
+    return cv2.cvtColor(noise(shape[:2]), cv2.COLOR_GRAY2RGB) + dice.random() * noise(shape)
+
+
+def photograph(rgb: np.ndarray, may_smear: bool, dice: Dice) -> tuple[np.ndarray, bool]:
+    """Gives the view as a sensor would record it, and whether it can still be read."""
+    fault = dice.weighted(FAULT_SHARES)
+    smeared = may_smear and fault == "smeared"
+    light = recolour(blur(rgb, smeared, dice), dice)
+    if dice.chance(0.7):
+        light *= shading(light.shape, 1, dice)
+    light = expose(light, fault, dice)
+    if dice.chance(0.7):
+        light += grain(light.shape, dice) * dice.log_uniform(0.001, 0.025)
+    rgb = cv2.convertScaleAbs(np.maximum(light, 0), alpha=255)
+
+    grey = cv2.cvtColor(rgb, cv2.COLOR_RGB2GRAY)[::4, ::4]
     blind = (
-        faults.covered.flatten()
-        | (grey.mean(whole) < BLACK_LEVEL)
-        | ((grey > 0.98).float().mean(whole) > BLOWN_SHARE)
+        fault == "covered"
+        or grey.mean() < BLACK_LEVEL
+        or (grey >= 250).mean() > BLOWN_SHARE
         # A smeared plain wall is still a plain wall.
-        | (faults.smeared.flatten() & (grey.std(whole) > SMEAR_CONTRAST))
+        or (smeared and grey.std() > SMEAR_CONTRAST)
     )
-    return rgb.contiguous(memory_format=torch.channels_last), (~blind).float()
+    return rgb, not blind

@@ -1,17 +1,16 @@
 """Turns the public data sets, laid out as README.md describes, into training folders."""
 
 import argparse
-import itertools
 import random
 from collections.abc import Callable, Iterator
 from pathlib import Path
-from typing import Any
 
 import cv2
 import numpy as np
-from numpy.typing import NDArray
 
-from depth.frames import LABEL_SIDE, Capture, read_image, write_folder
+from depth.close_sets import desks, table_tops
+from depth.clouds import project_cloud
+from depth.frames import Capture, read_image, write_folder
 
 NYU_FOCAL_PX = 519.0
 NYU_METRES_PER_STEP = 10 / 255
@@ -23,10 +22,8 @@ SUN3D_FOCAL_PX = 570.3
 SUN3D_HALLS = ("mit_gym_z_squash",)  # Fused depth past 6.5 m wraps round to near.
 REALSENSE_FOCAL_PX = 425.9
 ASSUMED_FOCAL_PER_WIDTH = 0.87  # 60 degrees, for photos that do not give their lens.
-COCO_PHOTOS = 4000
-COCO_DRAWN = 40_000
-SUN_PHOTO_STRIDE = 3
-PAVEMENT_STRIDE = 30  # The frames come from video, so neighbours are near copies.
+COCO_PHOTOS = 20_000
+PAVEMENT_STRIDE = 15  # The frames come from video, so neighbours are near copies.
 
 
 def nyu(root: Path) -> Iterator[Capture]:
@@ -40,16 +37,6 @@ def nyu(root: Path) -> Iterator[Capture]:
             depth_m=steps[NYU_INSIDE_BORDER] * NYU_METRES_PER_STEP,
             person=classes[NYU_INSIDE_BORDER] == NYU_PERSON_CLASS,
         )
-
-
-def project_cloud(points: NDArray[Any], lens: NDArray[Any], shape: tuple[int, ...]) -> NDArray[Any]:
-    """Draws points in camera axes into a label-sized depth map, 0 where none falls."""
-    pixels = points @ lens.T / points[:, 2:]
-    columns = (pixels[:, 0] / shape[1] * LABEL_SIDE).astype(int).clip(0, LABEL_SIDE - 1)
-    rows = (pixels[:, 1] / shape[0] * LABEL_SIDE).astype(int).clip(0, LABEL_SIDE - 1)
-    depth_m = np.zeros((LABEL_SIDE, LABEL_SIDE), np.float32)
-    depth_m[rows, columns] = points[:, 2]
-    return depth_m
 
 
 def sun_capture(root: Path, name: str) -> Capture:
@@ -81,8 +68,7 @@ def sun_held_out(root: Path) -> Iterator[Capture]:
 def sun_photos(root: Path) -> Iterator[Capture]:
     names = {photo.stem for photo in root.glob("sun/image/*.jpg")} - set(sun_cloud_names(root))
     captures = (sun_capture(root, name) for name in sorted(names))
-    others = (capture for capture in captures if capture.bgr.shape[:2] != NYU_SHAPE_IN_SUN)
-    return itertools.islice(others, 0, None, SUN_PHOTO_STRIDE)
+    return (capture for capture in captures if capture.bgr.shape[:2] != NYU_SHAPE_IN_SUN)
 
 
 def sensor_scenes(root: Path, pattern: str, focal_px: float, steps_per_m: int) -> Iterator[Capture]:
@@ -110,23 +96,24 @@ def without_lens(photos: list[Path]) -> Iterator[Capture]:
 
 def coco(root: Path) -> Iterator[Capture]:
     photos = sorted(root.glob("coco/train2017/*.jpg"))
-    return without_lens(random.Random(0).sample(photos, COCO_DRAWN)[:COCO_PHOTOS])
+    return without_lens(random.Random(0).sample(photos, COCO_PHOTOS))
 
 
 def pavements(root: Path) -> Iterator[Capture]:
     return without_lens(sorted(root.glob("worn/train/*/*.jpg"))[::PAVEMENT_STRIDE])
 
 
-# Each folder's reader, the long side of its pictures and their WebP quality.
-FOLDERS: dict[str, tuple[Callable[[Path], Iterator[Capture]], int, int]] = {
-    "nyu": (nyu, 608, 70),
-    "sun-measured": (sun_measured, 640, 70),
-    "sun3d": (sun3d, 640, 70),
-    "held-out-sun": (sun_held_out, 640, 80),
-    "held-out-realsense": (realsense, 640, 80),
-    "sun-photos": (sun_photos, 544, 62),
-    "pavements": (pavements, 352, 50),
-    "coco": (coco, 224, 50),
+FOLDERS: dict[str, Callable[[Path], Iterator[Capture]]] = {
+    "nyu": nyu,
+    "sun-measured": sun_measured,
+    "sun3d": sun3d,
+    "desks": desks,
+    "table-tops": table_tops,
+    "held-out-sun": sun_held_out,
+    "held-out-realsense": realsense,
+    "sun-photos": sun_photos,
+    "pavements": pavements,
+    "coco": coco,
 }
 
 
@@ -136,9 +123,9 @@ def main() -> None:
     parser.add_argument("data", type=Path)
     args = parser.parse_args()
     cv2.setNumThreads(1)
-    for name, (read, long_side, quality) in FOLDERS.items():
+    for name, read in FOLDERS.items():
         if not any((args.data / name).glob("index-*.jsonl")):
-            write_folder(args.data / name, read(args.downloads), long_side, quality)
+            write_folder(args.data / name, read(args.downloads))
         print(f"{name} is ready", flush=True)
 
 

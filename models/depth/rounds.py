@@ -3,14 +3,15 @@
 import time
 from collections.abc import Callable, Iterator
 from pathlib import Path
+from statistics import fmean
 
 import torch
-from torch import Tensor, nn
+from torch import nn
+from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
-THREADS = 4
-WARM_UP_SHARE = 0.04
+WARM_UP_STEPS = 50
 DECAY_SHARE = 0.7
-CHECKPOINTS = 5
+AVERAGED_STEPS = 200
 
 
 def resume(model: nn.Module, checkpoint: Path) -> None:
@@ -28,28 +29,30 @@ def save(value: object, path: Path) -> None:
 def run_round(
     model: nn.Module,
     optimizer: torch.optim.Optimizer,
-    find_gradients: Callable[[], Tensor],
+    find_gradients: Callable[[], float],
     seconds: float,
     checkpoint: Path,
-) -> Iterator[str]:
-    """Yields a line of progress at each checkpoint, with the model ready to be measured."""
+    checkpoints: int,
+) -> Iterator[tuple[str, nn.Module]]:
+    """Yields a line of progress at each checkpoint, and the averaged weights that it holds."""
     peak_rates = [group["lr"] for group in optimizer.param_groups]
     parameters = list(model.parameters())
+    average = AveragedModel(model, multi_avg_fn=get_ema_multi_avg_fn(1 - 1 / AVERAGED_STEPS))
     started = time.monotonic()
-    steps = saved = 0
-    while saved < CHECKPOINTS:
+    losses: list[float] = []
+    saved = 0
+    while saved < checkpoints:
         progress = min(1.0, (time.monotonic() - started) / seconds)
-        rate = min(progress / WARM_UP_SHARE, 1.0, (1 - progress) / DECAY_SHARE)
+        rate = min(len(losses) / WARM_UP_STEPS, 1.0, (1 - progress) / DECAY_SHARE)
         for group, peak in zip(optimizer.param_groups, peak_rates, strict=True):
             group["lr"] = peak * rate
         optimizer.zero_grad()
-        loss = find_gradients()
-        nn.utils.clip_grad_norm_(parameters, 1.0)
+        losses.append(find_gradients())
+        nn.utils.clip_grad_norm_(parameters, 1.0, error_if_nonfinite=True, foreach=True)
         optimizer.step()
-        steps += 1
-        if progress >= (saved + 1) / CHECKPOINTS:
+        average.update_parameters(model)
+        if progress >= (saved + 1) / checkpoints:
             saved += 1
-            save(model.state_dict(), checkpoint)
-            model.eval()
-            yield f"{progress:.0%}, step {steps}, loss {loss.item():.3f}"
-            model.train()
+            save(average.module.state_dict(), checkpoint)
+            loss = fmean(losses[-AVERAGED_STEPS:])
+            yield f"{progress:.0%}, step {len(losses)}, loss {loss:.3f}", average.module.eval()

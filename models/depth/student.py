@@ -1,6 +1,5 @@
-"""The network that ships: MobileNetV3, attention over its coarsest map, and a light decoder."""
+"""The network that ships: MobileNetV3, attention over its two coarsest maps, and a decoder."""
 
-import math
 from typing import NamedTuple
 
 import timm
@@ -9,13 +8,11 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 INPUT_WIDTH, INPUT_HEIGHT = 128, 160
-OUTPUT_STRIDE = 4
+INPUT_SIZE = (INPUT_WIDTH, INPUT_HEIGHT)
+OUTPUT_SIZE = (INPUT_WIDTH // 4, INPUT_HEIGHT // 4)
 BACKBONE = "mobilenetv3_large_100.ra_in1k"
-TOKEN_WIDTH = 160
-POSITION_GRID = (6, 5)
 HEADS = 4
-SKIP_WIDTHS = (112, 40, 24)
-DECODER_WIDTHS = (96, 48, 24)
+LEAST_DESCENT = 0.06
 
 
 class Prediction(NamedTuple):
@@ -36,31 +33,63 @@ def log_spread(camera: Tensor) -> Tensor:
     return 0.5 * torch.log(camera[:, 0:1] * camera[:, 1:2]).unsqueeze(-1)
 
 
-def normalised(rgb: Tensor) -> Tensor:
-    """Close to the ImageNet statistics that both backbones were trained with."""
-    return rgb * 4.4 - 2.0
+def normalised(pixels: Tensor) -> Tensor:
+    """From [N, H, W, 3] in 0-255 to about the ImageNet statistics that both backbones know."""
+    return (pixels * (4.4 / 255) - 2.0).permute(0, 3, 1, 2)
 
 
-def convolution(inputs: int, outputs: int, kernel: int = 1, groups: int = 1) -> nn.Sequential:
+def to_tokens(features: Tensor) -> Tensor:
+    return features.permute(0, 2, 3, 1).flatten(1, 2)
+
+
+def to_map(tokens: Tensor, like: Tensor) -> Tensor:
+    return tokens.unflatten(1, like.shape[2:]).permute(0, 3, 1, 2)
+
+
+def convolution(
+    inputs: int, outputs: int, kernel: tuple[int, int] = (1, 1), groups: int = 1
+) -> nn.Sequential:
+    padding = (kernel[0] // 2, kernel[1] // 2)
     return nn.Sequential(
-        nn.Conv2d(inputs, outputs, kernel, padding=kernel // 2, groups=groups, bias=False),
+        nn.Conv2d(inputs, outputs, kernel, padding=padding, groups=groups, bias=False),
         nn.BatchNorm2d(outputs),
     )
 
 
-class Attention(nn.Module):
-    """Lets a thing of known size anywhere in the frame set the scale of the rest."""
+def rays(camera: Tensor, height: int, width: int) -> tuple[Tensor, Tensor]:
+    """Each cell's place from -1 to 1, and how far its ray drops in a metre of depth."""
+    cells = [
+        ((2 * column + 1) / width - 1, (2 * row + 1) / height - 1)
+        for row in range(height)
+        for column in range(width)
+    ]
+    place = torch.tensor([cells]).expand(len(camera), -1, -1)
+    slope = (camera[:, 0:2] * camera[:, 2:4]).unsqueeze(1)
+    return place, (place * slope).sum(2, keepdim=True) + camera[:, 4:5].unsqueeze(1)
 
-    def __init__(self) -> None:
+
+class Ground(nn.Linear):
+    """Tells each cell where it is, and how far away level ground would be if it showed there."""
+
+    def __init__(self, width: int) -> None:
+        super().__init__(4, width)
+
+    def add_to(self, features: Tensor, camera: Tensor) -> Tensor:
+        place, descent = rays(camera, *features.shape[2:])
+        log_size = log_spread(camera) - descent.clamp(min=LEAST_DESCENT).log()
+        knows_gravity = camera[:, 2:].square().sum(1, keepdim=True).unsqueeze(1)
+        hints = torch.cat([place, 2 * descent, knows_gravity * log_size], dim=2)
+        return features + to_map(self(hints), features)
+
+
+class Attention(nn.Module):
+    def __init__(self, width: int, hidden: int) -> None:
         super().__init__()
-        self.norm = nn.LayerNorm(TOKEN_WIDTH)
-        self.projections = nn.ModuleList(nn.Linear(TOKEN_WIDTH, TOKEN_WIDTH) for _ in range(3))
-        self.merge = nn.Linear(TOKEN_WIDTH, TOKEN_WIDTH)
+        self.norm = nn.LayerNorm(width)
+        self.projections = nn.ModuleList(nn.Linear(width, width) for _ in range(3))
+        self.merge = nn.Linear(width, width)
         self.mix = nn.Sequential(
-            nn.LayerNorm(TOKEN_WIDTH),
-            nn.Linear(TOKEN_WIDTH, 3 * TOKEN_WIDTH),
-            nn.ReLU(),
-            nn.Linear(3 * TOKEN_WIDTH, TOKEN_WIDTH),
+            nn.LayerNorm(width), nn.Linear(width, hidden), nn.ReLU(), nn.Linear(hidden, width)
         )
 
     def forward(self, tokens: Tensor) -> Tensor:
@@ -69,28 +98,58 @@ class Attention(nn.Module):
             project(normed).unflatten(2, (HEADS, -1)).transpose(1, 2)
             for project in self.projections
         )
-        weights = (query @ key.transpose(2, 3) * (TOKEN_WIDTH / HEADS) ** -0.5).softmax(-1)
+        weights = (query * query.shape[-1] ** -0.5 @ key.transpose(2, 3)).softmax(-1)
         tokens = tokens + self.merge((weights @ value).transpose(1, 2).flatten(2))
         return tokens + self.mix(tokens)
+
+
+class Context(nn.Module):
+    """Lets a thing of known size, or a foot on the ground, set the depth of cells far from it."""
+
+    def __init__(self, stride: int, width: int, hidden: int, blocks: int) -> None:
+        super().__init__()
+        cells = INPUT_WIDTH * INPUT_HEIGHT // stride**2
+        self.position = nn.Parameter(0.2 * torch.randn(1, cells, width))
+        self.camera = nn.Sequential(nn.Linear(5, 64), nn.ReLU(), nn.Linear(64, width))
+        self.blocks = nn.Sequential(*(Attention(width, hidden) for _ in range(blocks)))
+
+    def forward(self, features: Tensor, camera: Tensor) -> Tensor:
+        tokens = to_tokens(features) + self.position + self.camera(camera).unsqueeze(1)
+        return to_map(self.blocks(tokens), features)
+
+
+def upright_block(width: int) -> nn.Sequential:
+    """Its tall kernel carries a depth up a leg or a pole."""
+    return nn.Sequential(
+        convolution(width, width, (9, 3), groups=width),
+        convolution(width, 2 * width),
+        nn.ReLU(),
+        convolution(2 * width, width),
+    )
 
 
 class Refine(nn.Module):
     """Doubles a map's size and sharpens it with the backbone's map of that size."""
 
-    def __init__(self, inputs: int, skip: int, outputs: int, kernel: int) -> None:
+    def __init__(self, inputs: int, skip: int, outputs: int, kernel: int, uprights: int) -> None:
         super().__init__()
         self.narrow = convolution(inputs, outputs)
         self.skip = convolution(skip, outputs)
+        self.ground = Ground(outputs)
         self.blend = nn.Sequential(
-            convolution(outputs, outputs, kernel, groups=outputs),
+            convolution(outputs, outputs, (kernel, kernel), groups=outputs),
             nn.ReLU(),
             convolution(outputs, outputs),
         )
+        self.uprights = nn.ModuleList(upright_block(outputs) for _ in range(uprights))
 
-    def forward(self, coarse: Tensor, skip: Tensor) -> Tensor:
+    def forward(self, coarse: Tensor, skip: Tensor, camera: Tensor) -> Tensor:
         enlarged = functional.interpolate(self.narrow(coarse), scale_factor=2, mode="bilinear")
-        joined = functional.relu(enlarged + self.skip(skip))
-        return functional.relu(joined + self.blend(joined))
+        joined = functional.relu(self.ground.add_to(enlarged + self.skip(skip), camera))
+        features = functional.relu(joined + self.blend(joined))
+        for block in self.uprights:
+            features = features + block(features)
+        return features
 
 
 class Student(nn.Module):
@@ -101,37 +160,32 @@ class Student(nn.Module):
         stem = [backbone.get_submodule(name) for name in ("conv_stem", "bn1")]
         groups = (stem + stages[:2], stages[2:3], stages[3:5], stages[5:6])
         self.encoder = nn.ModuleList(nn.Sequential(*group) for group in groups)
-        self.token_norm = nn.BatchNorm2d(TOKEN_WIDTH)
-        self.position = nn.Parameter(0.2 * torch.randn(1, math.prod(POSITION_GRID), TOKEN_WIDTH))
-        self.camera = nn.Sequential(nn.Linear(5, 64), nn.ReLU(), nn.Linear(64, TOKEN_WIDTH))
-        self.attention = nn.Sequential(Attention(), Attention(), Attention())
-        inputs = (TOKEN_WIDTH, *DECODER_WIDTHS[:-1])
-        self.decoder = nn.ModuleList(map(Refine, inputs, SKIP_WIDTHS, DECODER_WIDTHS, (5, 5, 3)))
-        self.maps = nn.Conv2d(DECODER_WIDTHS[-1], 3, 1)
+        self.early_ground, self.late_ground = Ground(40), Ground(160)
+        self.token_norm = nn.BatchNorm2d(160)
+        self.coarse_context = Context(stride=32, width=160, hidden=480, blocks=3)
+        self.fine_context = Context(stride=16, width=96, hidden=192, blocks=2)
+        self.decoder = nn.ModuleList(
+            [
+                Refine(160, 112, 96, kernel=5, uprights=0),
+                Refine(96, 40, 48, kernel=5, uprights=2),
+                Refine(48, 24, 24, kernel=3, uprights=1),
+            ]
+        )
+        self.maps = nn.Conv2d(24, 3, 1)
+        nn.init.zeros_(self.maps.weight)
         self.whole = nn.Sequential(
-            nn.LayerNorm(TOKEN_WIDTH), nn.Linear(TOKEN_WIDTH, 64), nn.ReLU(), nn.Linear(64, 2)
+            nn.LayerNorm(160), nn.Linear(160, 64), nn.ReLU(), nn.Linear(64, 2)
         )
 
-    def forward(self, rgb: Tensor, camera: Tensor) -> Prediction:
-        """Takes [N, 3, H, W] colours in 0-1, and two half-angle tangents then gravity."""
-        quarter = self.encoder[0](normalised(rgb))
-        return self.finish([quarter, self.encoder[1](quarter)], camera)
-
-    def positions(self, grid: torch.Size) -> Tensor:
-        """Fitted to the map, because the first round trains on smaller pictures."""
-        laid_out = self.position.mT.unflatten(2, POSITION_GRID)
-        return functional.interpolate(laid_out, grid, mode="bilinear").flatten(2).mT
-
-    def finish(self, skips: list[Tensor], camera: Tensor) -> Prediction:
-        """Everything after the maps at a quarter and an eighth of the input's size."""
-        skips = [*skips, self.encoder[2](skips[-1])]
-        features = self.encoder[3](skips[-1])
-        tokens = self.token_norm(features).flatten(2).transpose(1, 2)
-        tokens = tokens + self.positions(features.shape[2:]) + self.camera(camera).unsqueeze(1)
-        tokens = self.attention(tokens)
-        features = tokens.unflatten(1, features.shape[2:]).permute(0, 3, 1, 2)
-        for refine in self.decoder:
-            features = refine(features, skips.pop())
-        maps, whole = self.maps(features), self.whole(tokens.mean(1))
+    def forward(self, pixels: Tensor, camera: Tensor) -> Prediction:
+        """Takes [N, H, W, 3] colours in 0-255, and two half-angle tangents then gravity."""
+        quarter = self.encoder[0](normalised(pixels))
+        eighth = self.encoder[1](quarter)
+        sixteenth = self.encoder[2](self.early_ground.add_to(eighth, camera))
+        coarsest = self.late_ground.add_to(self.token_norm(self.encoder[3](sixteenth)), camera)
+        coarsest = self.coarse_context(coarsest, camera)
+        features = self.fine_context(self.decoder[0](coarsest, sixteenth, camera), camera)
+        features = self.decoder[2](self.decoder[1](features, eighth, camera), quarter, camera)
+        maps, whole = self.maps(features), self.whole(to_tokens(coarsest).mean(1))
         log_scale = whole[:, 0:1].unsqueeze(-1) - log_spread(camera)
         return Prediction(maps[:, 0] + log_scale, maps[:, 1], maps[:, 2], whole[:, 1])

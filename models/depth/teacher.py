@@ -18,8 +18,8 @@ LAYERS = (8, 10, 12)
 FEATURE_WIDTH = 384 * len(LAYERS)
 PATCHES = 12
 CELLS_PER_PATCH = 3
-INPUT_SIDE = 14 * PATCHES
-OUTPUT_SIDE = CELLS_PER_PATCH * PATCHES
+INPUT_SIZE = (14 * PATCHES, 14 * PATCHES)
+OUTPUT_SIZE = (CELLS_PER_PATCH * PATCHES, CELLS_PER_PATCH * PATCHES)
 HEAD_WIDTH = 96
 
 
@@ -34,10 +34,11 @@ class Lesson(NamedTuple):
 class Backbone:
     def __init__(self) -> None:
         self.model = Dinov2Model.from_pretrained(BACKBONE)
+        self.features(torch.zeros(1, *INPUT_SIZE, 3))  # Sets itself up before threads share it.
 
     @torch.no_grad()
-    def features(self, rgb: Tensor) -> Tensor:
-        states = self.model(normalised(rgb), output_hidden_states=True).hidden_states
+    def features(self, pixels: Tensor) -> Tensor:
+        states = self.model(normalised(pixels), output_hidden_states=True).hidden_states
         layers = [functional.layer_norm(states[n], states[n].shape[-1:]) for n in LAYERS]
         return torch.cat(layers, dim=2)
 

@@ -4,67 +4,81 @@ import argparse
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
+import cv2
 import torch
 from torch import Tensor
+from torch.utils.data import default_collate
 
-from depth.atlas import Atlas, Source
+from depth.crew import CORES, Crew
 from depth.held_out import HeldOut
-from depth.losses import map_loss
+from depth.losses import depth_loss, person_loss
 from depth.muon import Muon
-from depth.rounds import THREADS, resume, run_round
+from depth.rounds import resume, run_round
+from depth.sources import Mixture, Source
 from depth.student import log_spread
-from depth.teacher import INPUT_SIDE, OUTPUT_SIDE, Backbone, Head
-from depth.views import Truth, pictures, random_views, truth_of
+from depth.teacher import INPUT_SIZE, OUTPUT_SIZE, Backbone, Head
+from depth.views import picture_of
+from render.dice import Dice
 
 SOURCES = [
-    Source("renders", 0.55, max_zoom=1.6),
-    Source("nyu", 0.27, max_zoom=4),
-    Source("sun-measured", 0.18, max_zoom=4),
+    Source("renders", 0.42, max_zoom=1.6),
+    Source("renders-tables", 0.09, max_zoom=1.6),
+    Source("nyu", 0.23, max_zoom=4),
+    Source("sun-measured", 0.17, max_zoom=4),
+    Source("sun3d", 0.02, max_zoom=4),
+    Source("desks", 0.055, max_zoom=3, marks_people=False),
+    Source("table-tops", 0.015, max_zoom=2),
 ]
-VIEWS = 4800
-BATCH = 32
+VIEWS = 11_200
+VIEWS_PER_SHARE = 8
+HELD_OUT_VIEWS = 96
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data", type=Path)
     parser.add_argument("checkpoints", type=Path)
-    parser.add_argument("--seconds", type=float, required=True)
+    parser.add_argument("--seconds", type=int, required=True)
     args = parser.parse_args()
 
+    cv2.setNumThreads(0)
     torch.set_num_threads(1)
     checkpoint = args.checkpoints / "teacher.pt"
     backbone, head = Backbone(), Head()
     resume(head, checkpoint)
-    atlas = Atlas(args.data, SOURCES)
+    mixture = Mixture(args.data, SOURCES)
+    held_out = HeldOut(args.data, INPUT_SIZE, OUTPUT_SIZE, HELD_OUT_VIEWS)
 
-    def encode_batch(_: int) -> list[tuple[Tensor, ...]]:
-        views = random_views(atlas, BATCH, close_share=0.4)
-        rgb = pictures(atlas, views, INPUT_SIDE, INPUT_SIDE, aliased_share=0)
-        truth = truth_of(atlas, views, OUTPUT_SIDE, OUTPUT_SIDE)
-        return list(zip(backbone.features(rgb).half(), views.camera, *truth, strict=True))
+    def encode(seed: int) -> list[tuple]:
+        dice = Dice(seed)
+        drawn = [mixture.draw(dice, OUTPUT_SIZE) for _ in range(VIEWS_PER_SHARE)]
+        pixels = default_collate([picture_of(example.view, INPUT_SIZE) for example in drawn])
+        return [
+            (features, example.view.camera, example.truth, example.source.marks_people)
+            for features, example in zip(backbone.features(pixels).half(), drawn, strict=True)
+        ]
 
-    examples = encode_batch(0)  # The backbone sets itself up on first use.
-    with ThreadPoolExecutor(THREADS) as pool:
-        for batch in pool.map(encode_batch, range(1, VIEWS // BATCH)):
-            examples += batch
+    with ThreadPoolExecutor(CORES) as pool:
+        examples = [e for part in pool.map(encode, range(VIEWS // VIEWS_PER_SHARE)) for e in part]
 
-    def find_gradients() -> Tensor:
-        chosen = [examples[index] for index in torch.randint(len(examples), (BATCH,))]
-        features, camera, *truth = map(torch.stack, zip(*chosen, strict=True))
+    def loss_of_share(dice: Dice) -> Tensor:
+        features, camera, truth, marked = default_collate(dice.sample(examples, VIEWS_PER_SHARE))
         lesson = head(features.float())
-        maps = map_loss(lesson.log_size - log_spread(camera), lesson.person, Truth(*truth))
-        aspect_error = lesson.log_aspect - torch.log(camera[:, 0] / camera[:, 1])
-        loss = (maps + 0.3 * aspect_error.abs()).mean()
-        loss.backward()
-        return loss
+        return (
+            depth_loss(lesson.log_size - log_spread(camera), truth)
+            + person_loss(lesson.person, truth) * marked
+            + 0.3 * (lesson.log_aspect - torch.log(camera[:, 0] / camera[:, 1])).abs()
+        ).mean()
 
-    for status in run_round(head, Muon(head, 2e-3), find_gradients, args.seconds, checkpoint):
-        print(status, flush=True)
-    head.eval()
-    HeldOut(args.data, INPUT_SIDE, INPUT_SIDE).report(
-        lambda rgb, camera: head(backbone.features(rgb)).log_size - log_spread(camera)
+    crew = Crew(head, loss_of_share)
+    [(status, saved)] = run_round(
+        head, Muon(head, 2e-3), crew.find_gradients, args.seconds, checkpoint, checkpoints=1
     )
+    crew.dismiss()
+    report = held_out.report(
+        lambda pixels, camera: saved(backbone.features(pixels)).log_size - log_spread(camera)
+    )
+    print(f"{status}: {report}")
 
 
 if __name__ == "__main__":

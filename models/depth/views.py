@@ -1,4 +1,4 @@
-"""Cuts training views from stored frames by turning and zooming a virtual camera.
+"""Cuts a view from a stored frame by turning and zooming a virtual camera.
 
 A zoomed view that is given an ordinary lens is a true picture of something nearer, which is how
 sets shot from across a room come to teach the last metre.
@@ -7,135 +7,98 @@ sets shot from across a room come to teach the last metre.
 import math
 from typing import NamedTuple
 
-import torch
-from torch import Tensor
-from torch.nn import functional
+import cv2
+import numpy as np
 
-from depth.atlas import Atlas, from_codes
-from depth.chance import Dice
-from depth.frames import LABEL_SIDE
+from depth.frames import Frame, read_image
+from render.dice import Dice
+from render.samples import FARTHEST_MM, PERSON_BIT
 
 NEAREST_M = 0.4
 FAR_M = 16.0
 NARROWEST_TANGENT = math.tan(math.radians(32 / 2))
-LONG_SIDE_TANGENTS = (math.tan(math.radians(54 / 2)), math.tan(math.radians(80 / 2)))
+LONG_SIDE_TANGENTS = (math.tan(math.radians(50 / 2)), math.tan(math.radians(80 / 2)))
+
+Size = tuple[int, int]
 
 
-class Views(NamedTuple):
-    """`homography` maps a view's coordinates to its frame's, both running from -1 to 1."""
+class View(NamedTuple):
+    """`homography` maps the view's coordinates to its frame's, both running from -1 to 1."""
 
-    rows: Tensor
-    homography: Tensor
-    camera: Tensor
-    nearer_by: Tensor
-    is_close: Tensor
-
-
-class Truth(NamedTuple):
-    log_depth: Tensor
-    known: Tensor
-    person: Tensor
+    frame: Frame
+    homography: np.ndarray
+    camera: np.ndarray
+    nearer_by: float
 
 
-def rotation(angle: Tensor, first_axis: int, second_axis: int) -> Tensor:
-    matrix = torch.eye(3).repeat(len(angle), 1, 1)
-    matrix[:, first_axis, first_axis] = matrix[:, second_axis, second_axis] = angle.cos()
-    matrix[:, first_axis, second_axis] = angle.sin()
-    matrix[:, second_axis, first_axis] = -angle.sin()
-    return matrix
+def rotation(angle: float, axis: int) -> np.ndarray:
+    return cv2.Rodrigues(angle * np.eye(3)[axis])[0]
 
 
-def with_one(pairs: Tensor) -> Tensor:
-    return functional.pad(pairs, (0, 1), value=1.0)
+def largest_view(tangents: np.ndarray, dice: Dice) -> np.ndarray:
+    """Half-angle tangents of the largest view of a random shape that fits the frame."""
+    aspect = dice.uniform(0.54, 0.82) if dice.chance(0.7) else dice.uniform(1.0, 1.8)
+    across = min(tangents[0], tangents[1] * aspect)
+    return np.array([across, across / aspect])
 
 
-def largest_view(tangents: Tensor, dice: Dice) -> Tensor:
-    """Half-angle tangents of the largest view of a random shape that fits each frame."""
-    other = torch.where(dice.chance(0.7), dice.uniform(0.54, 0.82), dice.uniform(1.0, 1.8))
-    aspect = torch.where(dice.chance(0.5), tangents[:, 0] / tangents[:, 1], other)
-    across = torch.minimum(tangents[:, 0], tangents[:, 1] * aspect)
-    return torch.stack([across, across / aspect], dim=1)
+def close_zoom(codes: np.ndarray, max_zoom: float, dice: Dice) -> float:
+    typical_m = np.percentile(codes[::8, ::8] & FARTHEST_MM, 60) / 1000
+    return min(max_zoom, max(1.5, typical_m / NEAREST_M)) ** dice.uniform(0.2, 1)
 
 
-def random_views(atlas: Atlas, count: int, close_share: float) -> Views:
-    dice = Dice(count)
-    rows = torch.multinomial(atlas.weights, count, replacement=True)
-    centre_m, _ = from_codes(atlas.codes[:, LABEL_SIDE // 2, LABEL_SIDE // 2][rows])
-    max_zoom = torch.minimum(atlas.max_zoom[rows], (centre_m / NEAREST_M).clamp(min=1.5))
-    is_close = dice.chance(close_share)
-    zoom = torch.where(is_close, max_zoom ** dice.uniform(0.2, 1), 1 + dice.uniform(0, 0.6) ** 2)
-    whole = atlas.tangents[rows]
-    tangents = largest_view(whole, dice) / zoom[:, None]
+def random_view(frame: Frame, zoom: float, true_scale: bool, dice: Dice) -> View:
+    whole = frame.tangents
+    tangents = (whole if true_scale or dice.chance(0.55) else largest_view(whole, dice)) / zoom
+    yaw, pitch = map(dice.within, np.arctan(whole) - np.arctan(tangents))
+    roll = dice.gauss(0, 0.25 if not true_scale and dice.chance(0.12) else 0.03)
+    mirror = [dice.side(), 1, 1]
+    turn = rotation(yaw, 1) @ rotation(pitch, 0) @ rotation(roll, 2) * mirror
+    homography = turn * [*tangents, 1] / np.array([[*whole, 1]]).T
 
-    yaw, pitch = (Dice(count, 2).uniform(-1, 1) * (whole.atan() - tangents.atan())).unbind(1)
-    roll = torch.where(dice.chance(0.12), dice.normal(0.25), dice.normal(0.04))
-    turn = rotation(yaw, 0, 2) @ rotation(pitch, 1, 2) @ rotation(roll, 0, 1)
-    turn[:, :, 0] *= torch.where(dice.chance(0.5), -1.0, 1.0)[:, None]
-    homography = turn * with_one(tangents)[:, None, :] / with_one(whole)[:, :, None]
-
-    to_ordinary_lens = dice.log_uniform(*LONG_SIDE_TANGENTS) / tangents.amax(1)
-    narrow_lens = dice.chance(0.25) & (tangents.amax(1) > NARROWEST_TANGENT)
-    keeps_lens = torch.where(is_close, narrow_lens, dice.chance(0.6)) | atlas.carried[rows]
-    nearer_by = torch.where(keeps_lens, 1.0, to_ordinary_lens)
-    gravity = (atlas.gravity[rows][:, None, :] @ turn)[:, 0]
+    is_lens = tangents.max() > NARROWEST_TANGENT
+    keeps_lens = true_scale or (is_lens and dice.chance(0.6 if zoom < 1.35 else 0.25))
+    nearer_by = 1.0 if keeps_lens else dice.log_uniform(*LONG_SIDE_TANGENTS) / tangents.max()
     # A small change of lens keeps the horizon in place; a close-up keeps its walls upright.
-    gravity[:, 2] *= nearer_by.clamp(max=1.4)
-    gravity += Dice(count, 3).normal(0.025) * gravity.norm(dim=1, keepdim=True)
+    gravity = frame.gravity @ turn * [1, 1, min(nearer_by, 1.4)]
     # Ground brought nearer by zooming would teach that a phone can be held at knee height.
-    gravity *= ~((nearer_by > 1.2) & (gravity[:, 2] > 0.3))[:, None]
-    camera = torch.cat([tangents * nearer_by[:, None], functional.normalize(gravity)], dim=1)
-    return Views(rows, homography, camera, nearer_by, is_close)
+    gravity *= nearer_by < 1.2 or gravity[2] < 0.3
+    if gravity.any():
+        gravity += [dice.gauss(0, 0.018) for _ in gravity]
+        gravity /= np.linalg.norm(gravity)
+    camera = np.array([*tangents * nearer_by, *gravity], np.float32)
+    return View(frame, homography, camera, nearer_by)
 
 
-def whole_views(atlas: Atlas, rows: Tensor) -> Views:
-    ones = torch.ones(len(rows))
-    camera = torch.cat([atlas.tangents[rows], atlas.gravity[rows]], dim=1)
-    return Views(rows, rotation(0 * ones, 0, 1), camera, ones, ones < 0)
+def cut(image: np.ndarray, view: View, size: Size, sampling: int, border: int) -> np.ndarray:
+    def to_pixels(width: int, height: int) -> np.ndarray:
+        return np.array([[width, 0, width - 1], [0, height, height - 1], [0, 0, 2]]) / 2
+
+    matrix = to_pixels(*image.shape[1::-1]) @ view.homography @ np.linalg.inv(to_pixels(*size))
+    return cv2.warpPerspective(image, matrix, size, None, sampling | cv2.WARP_INVERSE_MAP, border)
 
 
-def project(
-    views: Views, height: int, width: int, shift_x: Tensor | float, shift_y: Tensor | float
-) -> tuple[Tensor, Tensor, Tensor]:
-    """Where each pixel falls in its frame, from 0 to 1, and the frame's depth over the view's."""
-    x = (torch.arange(width)[None, None, :] + 0.5 + shift_x) * (2 / width) - 1
-    y = (torch.arange(height)[None, :, None] + 0.5 + shift_y) * (2 / height) - 1
-    matrix = views.homography[..., None, None]
-    u, v, w = (matrix[:, i, 0] * x + matrix[:, i, 1] * y + matrix[:, i, 2] for i in range(3))
-    return (u / w + 1) / 2, (v / w + 1) / 2, w
+def picture_of(view: View, size: Size, aliased: bool = False) -> np.ndarray:
+    """RGB bytes. `aliased` shrinks without smoothing, as some phones' resizers do."""
+    rgb = read_image(view.frame.picture, cv2.IMREAD_COLOR_RGB)
+    spanned_px = np.abs(view.homography.diagonal()[:2]) * rgb.shape[1::-1]
+    if aliased or (spanned_px / size).max() < 1.8:
+        return cut(rgb, view, size, cv2.INTER_CUBIC, cv2.BORDER_REFLECT)
+    doubled = cut(rgb, view, (2 * size[0], 2 * size[1]), cv2.INTER_LINEAR, cv2.BORDER_REFLECT)
+    return cv2.resize(doubled, size, interpolation=cv2.INTER_AREA)
 
 
-def bilinear(atlas: Atlas, rows: Tensor, u: Tensor, v: Tensor) -> Tensor:
-    width, height = atlas.sizes[rows][..., None, None].unbind(1)
+def truth_of(view: View, codes: np.ndarray, size: Size) -> np.ndarray:
+    """Maps of log depth, whether it is known, and people.
 
-    def split(position: Tensor, size: Tensor) -> tuple[Tensor, Tensor]:
-        mirrored = 1 - (1 - position.abs()).abs()
-        pixel = torch.minimum((mirrored * size - 0.5).clamp(min=0), size - 1.001)
-        return pixel.long(), (pixel - pixel.floor())[..., None]
-
-    (column, across), (row, down) = split(u, width), split(v, height)
-    corner = atlas.starts[rows][:, None, None] + row * width + column
-    top, bottom = (
-        torch.lerp(atlas.pixels[left].float(), atlas.pixels[left + 1].float(), across)
-        for left in (corner, corner + width)
-    )
-    return torch.lerp(top, bottom, down)
-
-
-def pictures(atlas: Atlas, views: Views, height: int, width: int, aliased_share: float) -> Tensor:
-    """Averages four taps a pixel. Bunching them together mimics a phone's aliasing resizer."""
-    reach = torch.where(Dice(len(views.rows), 1, 1).chance(aliased_share), 0.0, 0.25)
-    a, b, c, d = (
-        bilinear(atlas, views.rows, *project(views, height, width, x * reach, y * reach)[:2])
-        for x in (-1, 1)
-        for y in (-1, 1)
-    )
-    return ((a + b + c + d) / (4 * 255)).permute(0, 3, 1, 2)
-
-
-def truth_of(atlas: Atlas, views: Views, height: int, width: int) -> Truth:
-    u, v, stretch = project(views, height, width, 0.0, 0.0)
-    column, row = ((p * LABEL_SIDE).long().clamp(0, LABEL_SIDE - 1) for p in (u, v))
-    depth_m, person = from_codes(atlas.codes[views.rows[:, None, None], row, column])
-    known = (depth_m > 0) & (u >= 0) & (u <= 1) & (v >= 0) & (v <= 1)
-    depth_m = depth_m / (stretch * views.nearer_by[:, None, None])
-    return Truth(depth_m.clamp(0.1, FAR_M).log(), known.float(), person.float())
+    A cell takes the nearest of four points in it, so that a pole or a table's edge is never lost.
+    """
+    width, height = size
+    points = cut(codes, view, (2 * width, 2 * height), cv2.INTER_NEAREST, cv2.BORDER_CONSTANT)
+    points = np.stack([points[row::2, column::2] for row in (0, 1) for column in (0, 1)])
+    millimetres = ((points & FARTHEST_MM) - 1).min(0) + 1  # Unknown wraps round to the farthest.
+    x, y = ((2 * np.arange(side) + 1) / side - 1 for side in size)
+    stretch = view.homography[2, 0] * x + view.homography[2, 1] * y[:, None] + view.homography[2, 2]
+    log_depth = np.log((millimetres / (1000 * view.nearer_by * stretch)).clip(0.1, FAR_M))
+    maps = [log_depth, millimetres > 0, (points >= PERSON_BIT).any(0)]
+    return np.stack(maps).astype(np.float32)
