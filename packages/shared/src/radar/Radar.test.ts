@@ -100,6 +100,12 @@ describe('making up for the lag', () => {
     expect(Math.min(...noisy)).toBeGreaterThan(0.4);
   });
 
+  test('starts within 400 ms of someone stepping in', async () => {
+    const closing = [1.42, 1.34, 1.26, 1.18, 1.1, 1.02, 0.94];
+    const steps = await scripted().feed([...times(9, 2.6), ...closing]);
+    expect(steps.at(-1).level).toBe('close');
+  });
+
   test('five readings a second still alarm before impact', async () => {
     expect(await alarmStartM({ frameMs: 200 })).toBeGreaterThan(0.3);
   });

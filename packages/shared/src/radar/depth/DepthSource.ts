@@ -9,11 +9,14 @@ import type { Settings } from '../../settings/records';
 import { DEPTH_INPUT, DEPTH_OUTPUT } from '../depthModelShape';
 import { lensOf } from '../geometry/lens';
 import { ObstacleFinder } from '../geometry/ObstacleFinder';
+import { ScaleKeeper } from '../motion/ScaleKeeper';
+import { Steadier } from '../motion/Steadier';
 import {
   CAMERA_RANGE_M,
   MIN_CONFIDENCE,
   SENSOR_RANGE_M,
   type RawReading,
+  type TimedDistance,
 } from '../reading';
 import { estimateDepth, type DepthEstimate } from './estimateDepth';
 
@@ -42,6 +45,8 @@ function blindReading({ timestampMs, gravity }: Frame): RawReading {
 
 export class DepthSource {
   private readonly finder = new ObstacleFinder();
+  private readonly scaleKeeper = new ScaleKeeper();
+  private readonly steadier = new Steadier();
   private people: { map: Float32Array; timestampMs: number } | null = null;
   private peopleAskedMs = -Infinity;
 
@@ -63,17 +68,24 @@ export class DepthSource {
     if (!(brightness(picture) >= BLACK_BELOW)) {
       return { reading: blindReading(frame), grid: null };
     }
-    const { grid, confidence } = await this.estimate(frame, picture);
-    const seen =
-      confidence >= MIN_CONFIDENCE && this.read(frame, grid, CAMERA_RANGE_M);
-    return { reading: { ...(seen || blindReading(frame)), confidence }, grid };
+    const estimate = await this.estimate(frame, picture);
+    const { confidence } = estimate;
+    const blind = { ...blindReading(frame), confidence };
+    if (!(confidence >= MIN_CONFIDENCE)) {
+      return { reading: blind, grid: estimate.grid };
+    }
+    const { grid, step } = this.scaleKeeper.rescale(estimate, picture, frame);
+    const seen = this.read(frame, grid, CAMERA_RANGE_M);
+    if (!seen) return { reading: blind, grid };
+    const rawM = this.steadier.steady(seen, step);
+    return { reading: { ...seen, rawM, confidence }, grid };
   }
 
   private read(
     frame: Frame,
     grid: DepthGrid,
     maxRangeM: number,
-  ): RawReading | null {
+  ): (RawReading & TimedDistance) | null {
     const { gravity, timestampMs } = frame;
     const sighting = this.finder.find(
       { grid, lens: lensOf(frame), gravity, timestampMs, maxRangeM },

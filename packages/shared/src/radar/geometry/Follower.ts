@@ -1,10 +1,10 @@
 // Follows what the beam has found once it slides above or below the beam, as a
 // table or a low box does when the user comes near.
 import { percentile } from '../../helpers/numbers';
-import type { Vector } from '../../services';
+import { MAX_SPEED_M_PER_S } from '../tracking/approach';
 import { beamBounds, type Obstacle } from './beam';
 import { FLOOR_THICKNESS_M } from './floor';
-import type { Plane } from './plane';
+import { forwardOf, type Plane } from './plane';
 import { Reckoning } from './Reckoning';
 import { isDepth, reach, type Scene } from './scene';
 
@@ -12,7 +12,7 @@ const HEADROOM_M = 2;
 /** Enough for a sign above the beam, too little for the lintel over a jamb. */
 const MAX_CLIMB_M = 0.4;
 const FORGET_AFTER_MS = 500;
-const MAX_SPEED_M_PER_MS = 2.2 / 1000;
+const MAX_SPEED_M_PER_MS = MAX_SPEED_M_PER_S / 1000;
 /** How much a distance may change between frames through noise alone. */
 const NOISE_SHARE = 0.25;
 const MIN_SHARE_OF_COLUMNS = 0.015;
@@ -35,12 +35,6 @@ interface Trail {
   /** Nothing higher is taken for the same obstacle. */
   topM: number;
   timestampMs: number;
-}
-
-/** The way the camera faces, along the ground. */
-function forwardOf({ x, y, z }: Vector): Vector {
-  const length = Math.sqrt(1 - z * z);
-  return { x: (-z * x) / length, y: (-z * y) / length, z: length };
 }
 
 function inTheWay(scene: Scene, ground: Plane): Spot[] {
@@ -76,17 +70,19 @@ function isCutOff(nearSide: Spot[], scene: Scene): boolean {
   return atEdge.length > 0.8 * nearSide.length;
 }
 
-/** Whether the beam is full of the followed thing's near side, as at a wall. */
-function isOneFace(found: Obstacle, followed: Obstacle, scene: Scene): boolean {
+/** Whether it is one face across the whole beam, as a wall is. */
+function fillsBeam({ cells }: Obstacle, scene: Scene): boolean {
   const { left, top, right, bottom } = beamBounds(scene);
-  return (
-    found.cells.length >= FULL_BEAM_SHARE * (right - left) * (bottom - top) &&
-    found.distanceM <= followed.distanceM * ONE_FACE_RATIO
-  );
+  return cells.length >= FULL_BEAM_SHARE * (right - left) * (bottom - top);
 }
 
 export class Follower {
   private trail: Trail | null = null;
+  /**
+   * The followed thing fills the beam, so it has not slid out of it. To look
+   * for it elsewhere would creep down a wall and along a misjudged floor.
+   */
+  private isFacing = false;
   private readonly reckoning = new Reckoning();
 
   /**
@@ -103,16 +99,20 @@ export class Follower {
     const foundCells = new Set(found?.cells);
     const followed = this.findAgain(scene, spots, foundCells, timestampMs);
     const foundSpots = spots.filter(({ cell }) => foundCells.has(cell));
+    this.isFacing =
+      found !== null &&
+      fillsBeam(found, scene) &&
+      (this.isFacing ||
+        !followed ||
+        found.distanceM <= followed.distanceM * ONE_FACE_RATIO);
     if (foundSpots.length > 0) {
       const aheadM = ranked(foundSpots, 'aheadM', 0.5);
       const topM = ranked(foundSpots, 'heightM', 0.5) + MAX_CLIMB_M;
-      if (!followed || aheadM < followed.distanceM) {
+      if (this.isFacing || !followed || aheadM < followed.distanceM) {
         this.trail = { aheadM, topM, timestampMs };
       }
     }
-    return found && followed && isOneFace(found, followed, scene)
-      ? found
-      : followed;
+    return this.isFacing ? found : followed;
   }
 
   private findAgain(

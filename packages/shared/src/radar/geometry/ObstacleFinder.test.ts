@@ -237,6 +237,24 @@ describe('following', () => {
     readings.forEach(metres => expect(metres).toBeCloseTo(0.777, 2));
   });
 
+  test('does not creep from a wall along a floor that is read too high', () => {
+    const find = finder();
+    const view = roomDepth([wall(2.2)], { heightM: 0.7 });
+    const readings = Array.from({ length: 8 }, () => find(view).distanceM);
+    readings.forEach(metres => expect(metres).toBeCloseTo(2.2, 1));
+  });
+
+  test('keeps a table when the wall behind it fills the beam', () => {
+    const find = finder();
+    let sighting;
+    for (let step = 35; step >= 0; step--) {
+      const aheadM = 0.8 + step * 0.08;
+      const room = [table(aheadM), wall(aheadM + 0.8)];
+      sighting = find(roomDepth(room, { pitchDeg: 5 }));
+    }
+    expect(sighting.distanceM).toBeCloseTo(0.8, 1);
+  });
+
   test('never starts from outside the beam', () => {
     const find = finder();
     const view = roomDepth([lowBox(1.2)], { pitchDeg: 12 });

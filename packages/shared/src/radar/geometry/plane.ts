@@ -12,6 +12,12 @@ export function dot(a: Vector, b: Vector): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
+/** The way the camera faces, along the ground. */
+export function forwardOf({ x, y, z }: Vector): Vector {
+  const length = Math.sqrt(1 - z * z);
+  return { x: (-z * x) / length, y: (-z * y) / length, z: length };
+}
+
 /** Null when the points lie along a line in the picture. */
 export function fitPlane(points: readonly Vector[]): Plane | null {
   let meanU = 0;

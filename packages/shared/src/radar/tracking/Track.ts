@@ -2,7 +2,12 @@
 // smoothed one less its lag, or a sudden nearer one.
 import { clamp } from '../../helpers/numbers';
 import type { TimedDistance } from '../reading';
-import { APPROACH_WINDOW_MS, findApproach, type Approach } from './approach';
+import {
+  APPROACH_WINDOW_MS,
+  findApproach,
+  isJump,
+  type Approach,
+} from './approach';
 import { RAW_WEIGHT, Smoother } from './Smoother';
 import { SuddenObstacle } from './SuddenObstacle';
 
@@ -43,6 +48,8 @@ export class Track {
 
   add(reading: TimedDistance): TrackedDistance {
     this.newestMs = reading.timestampMs;
+    const last = this.recent[this.recent.length - 1];
+    if (last && isJump(last, reading)) this.recent = [];
     this.recent = [...this.recent, reading].filter(
       each => this.newestMs - each.timestampMs <= APPROACH_WINDOW_MS,
     );

@@ -7,11 +7,12 @@ export const APPROACH_WINDOW_MS = 600;
 const MIN_READINGS = 3;
 const MIN_SPAN_MS = 300;
 const MIN_SPEED_M_PER_S = 0.3;
-const MAX_SPEED_M_PER_S = 2.2;
+export const MAX_SPEED_M_PER_S = 2.2;
 /** Each half of the window must close at this share of the whole's speed. */
 const MIN_HALF_SHARE = 0.25;
 const MAX_SCATTER_M = 0.02;
 const MAX_SCATTER_SHARE = 0.07;
+const JUMP_SHARE = 0.12;
 
 export interface Approach {
   speedMPerS: number;
@@ -34,6 +35,13 @@ function fitLine(readings: readonly TimedDistance[]) {
   );
   const scatterM = Math.sqrt(mean(misses.map(miss => miss ** 2)));
   return { speedMPerS, fittedM, meanM, scatterM };
+}
+
+/** More than a step and noise explain, so the later reading is of another thing. */
+export function isJump(from: TimedDistance, to: TimedDistance): boolean {
+  const stepM =
+    (MAX_SPEED_M_PER_S * (to.timestampMs - from.timestampMs)) / 1000;
+  return Math.abs(to.rawM - from.rawM) > stepM + JUMP_SHARE * to.rawM;
 }
 
 /** Null unless the readings close steadily, at a walking pace. */
