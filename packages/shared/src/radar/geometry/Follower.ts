@@ -1,7 +1,7 @@
 // Follows what the beam has found once it slides above or below the beam, as a
 // table or a low box does when the user comes near.
 import { percentile } from '../../helpers/numbers';
-import { MAX_SPEED_M_PER_S } from '../tracking/approach';
+import { longestStepM } from '../tracking/approach';
 import { beamBounds, type Obstacle } from './beam';
 import { FLOOR_THICKNESS_M } from './floor';
 import { forwardOf, type Plane } from './plane';
@@ -12,7 +12,6 @@ const HEADROOM_M = 2;
 /** Enough for a sign above the beam, too little for the lintel over a jamb. */
 const MAX_CLIMB_M = 0.4;
 const FORGET_AFTER_MS = 500;
-const MAX_SPEED_M_PER_MS = MAX_SPEED_M_PER_S / 1000;
 /** How much a distance may change between frames through noise alone. */
 const NOISE_SHARE = 0.25;
 const MIN_SHARE_OF_COLUMNS = 0.015;
@@ -124,7 +123,7 @@ export class Follower {
     const { trail, reckoning } = this;
     if (!trail) return null;
     const elapsedMs = timestampMs - trail.timestampMs;
-    const slackM = trail.aheadM * NOISE_SHARE + elapsedMs * MAX_SPEED_M_PER_MS;
+    const slackM = trail.aheadM * NOISE_SHARE + longestStepM(elapsedMs);
     const same = spots.filter(
       ({ aheadM, heightM }) =>
         heightM <= trail.topM && Math.abs(aheadM - trail.aheadM) <= slackM,

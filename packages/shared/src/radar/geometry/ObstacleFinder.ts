@@ -5,13 +5,13 @@ import { readBeam, type Obstacle } from './beam';
 import { findFloor, likelyDropM, MIN_DROP_M } from './floor';
 import { Follower } from './Follower';
 import type { Lens } from './lens';
-import type { Plane } from './plane';
+import { LEVEL_DOWN, type Plane } from './plane';
 import { sceneOf, type Scene } from './scene';
 
 const MAX_AZIMUTH_DEG = 30;
 /** Without gravity, how long the last floor still says which way is down. */
 const TILT_KEPT_MS = 3000;
-const UNDER_A_LEVEL_PHONE = { down: { x: 0, y: 1, z: 0 }, dropM: MIN_DROP_M };
+const UNDER_A_LEVEL_PHONE = { down: LEVEL_DOWN, dropM: MIN_DROP_M };
 
 export interface DepthView {
   grid: DepthGrid;

@@ -8,6 +8,9 @@ export interface Plane {
   dropM: number;
 }
 
+/** The way down for an upright phone that faces the horizon. */
+export const LEVEL_DOWN: Vector = { x: 0, y: 1, z: 0 };
+
 export function dot(a: Vector, b: Vector): number {
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }

@@ -5,7 +5,7 @@ import { clamp, percentile } from '../../helpers/numbers';
 import type { DepthGrid, Frame, Picture } from '../../services';
 import type { DepthEstimate } from '../depth/estimateDepth';
 import { lensOf } from '../geometry/lens';
-import { forwardOf } from '../geometry/plane';
+import { forwardOf, LEVEL_DOWN } from '../geometry/plane';
 import { isDepth } from '../geometry/scene';
 import { MAX_SPEED_M_PER_S } from '../tracking/approach';
 import { sketchOf } from './sketch';
@@ -24,7 +24,6 @@ const SURE = 0.94;
 /** ...and always for this much of a drop. */
 const BELIEVED_RATIO = 1.05;
 const LEAST_SCALE = 0.6;
-const LEVEL = { x: 0, y: 1, z: 0 };
 
 export interface Step {
   metres: number;
@@ -77,7 +76,7 @@ export class ScaleKeeper {
     const fading = (spanMs: number) => Math.exp(-elapsedMs / spanMs);
     const stride = findStride(before, sketch, {
       lens: lensOf(frame),
-      heading: forwardOf(gravity ?? LEVEL),
+      heading: forwardOf(gravity ?? LEVEL_DOWN),
       expectedM: (before.speedMPerS * fading(COASTING_MS) * elapsedMs) / 1000,
     });
     if (!stride) return afresh;

@@ -38,20 +38,22 @@ export class Track {
   private readonly smoother = new Smoother();
   private readonly sudden = new SuddenObstacle();
   private recent: TimedDistance[] = [];
-  private newestMs = NaN;
+
+  private get newest(): TimedDistance | undefined {
+    return this.recent[this.recent.length - 1];
+  }
 
   /** Whether a reading belongs to this run. */
   continuesWith({ timestampMs }: TimedDistance): boolean {
-    const gapMs = timestampMs - this.newestMs;
+    if (!this.newest) return false;
+    const gapMs = timestampMs - this.newest.timestampMs;
     return gapMs > 0 && gapMs <= FORGET_AFTER_MS;
   }
 
   add(reading: TimedDistance): TrackedDistance {
-    this.newestMs = reading.timestampMs;
-    const last = this.recent[this.recent.length - 1];
-    if (last && isJump(last, reading)) this.recent = [];
+    if (this.newest && isJump(this.newest, reading)) this.recent = [];
     this.recent = [...this.recent, reading].filter(
-      each => this.newestMs - each.timestampMs <= APPROACH_WINDOW_MS,
+      each => reading.timestampMs - each.timestampMs <= APPROACH_WINDOW_MS,
     );
     const suddenM = this.sudden.add(reading, this.smoother.smoothedM);
     const smoothedM = this.smoother.add(reading);

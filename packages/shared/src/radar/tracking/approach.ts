@@ -37,10 +37,14 @@ function fitLine(readings: readonly TimedDistance[]) {
   return { speedMPerS, fittedM, meanM, scatterM };
 }
 
+/** The farthest that a walker can go in this time. */
+export function longestStepM(elapsedMs: number): number {
+  return (MAX_SPEED_M_PER_S * elapsedMs) / 1000;
+}
+
 /** More than a step and noise explain, so the later reading is of another thing. */
 export function isJump(from: TimedDistance, to: TimedDistance): boolean {
-  const stepM =
-    (MAX_SPEED_M_PER_S * (to.timestampMs - from.timestampMs)) / 1000;
+  const stepM = longestStepM(to.timestampMs - from.timestampMs);
   return Math.abs(to.rawM - from.rawM) > stepM + JUMP_SHARE * to.rawM;
 }
 
