@@ -27,7 +27,7 @@ SPOIL_EVERY = 3
 def read_beam(model: Interpreter, bgr: np.ndarray, frame: Frame) -> Tensor:
     """Depth, confidence and person for each cell of the beam, with gravity withheld."""
     rgba = cv2.cvtColor(bgr.clip(0, 255).astype(np.uint8), cv2.COLOR_BGR2RGBA)
-    camera = np.array([frame.width, frame.height, 0, 0, 0], np.float32) / (2 * frame.focal_px)
+    camera = np.array([*frame.tangents, 0, 0, 0], np.float32)
     for detail, value in zip(model.get_input_details(), (rgba, camera), strict=True):
         model.set_tensor(detail["index"], value[None])
     model.invoke()

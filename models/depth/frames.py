@@ -15,6 +15,7 @@ import numpy as np
 
 from render.samples import FARTHEST_MM, PERSON_BIT
 
+PICTURE_SIDE = 640
 LABEL_SIDE = 256
 
 
@@ -63,13 +64,13 @@ def to_codes(depth_m: np.ndarray, person: np.ndarray | None) -> np.ndarray:
     return cv2.resize(codes, size, interpolation=cv2.INTER_NEAREST_EXACT)
 
 
-def write_folder(folder: Path, captures: Iterable[Capture], long_side: int = 640) -> None:
+def write_folder(folder: Path, captures: Iterable[Capture]) -> None:
     """Writes the index last, so a folder that has one is complete."""
     folder.mkdir(parents=True, exist_ok=True)
     lines = []
     for number, capture in enumerate(captures):
         name = f"{number:06}"
-        scale = min(1.0, long_side / max(capture.bgr.shape))
+        scale = min(1.0, PICTURE_SIDE / max(capture.bgr.shape))
         bgr = cv2.resize(capture.bgr, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
         cv2.imwrite(str(folder / f"{name}.jpg"), bgr, [cv2.IMWRITE_JPEG_QUALITY, 92])
         if capture.depth_m is not None:

@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 
 from render.dice import Dice
+from render.images import streak_kernel
 
 FAULT_SHARES = {"none": 0.96, "covered": 0.006, "black": 0.006, "blown": 0.006, "smeared": 0.022}
 BLURRED_SHARE = 0.14
@@ -17,10 +18,8 @@ GRAIN = np.random.default_rng(0).standard_normal(1 << 20, np.float32)
 
 def streaked(rgb: np.ndarray, length_px: float, dice: Dice) -> np.ndarray:
     angle, reach = dice.uniform(0, math.pi), math.ceil(length_px / 2)
-    points = np.outer([math.cos(angle), math.sin(angle)], np.linspace(-0.5, 0.5, 4 * reach))
-    taps = np.arange(-reach, reach + 1)
-    across, down = np.maximum(0, 1 - np.abs(length_px * points[..., None] - taps))
-    return cv2.filter2D(rgb, -1, down.T @ across / len(down))
+    points = np.outer(np.linspace(-0.5, 0.5, 4 * reach), [math.cos(angle), math.sin(angle)])
+    return cv2.filter2D(rgb, -1, streak_kernel(length_px * points, reach))
 
 
 def defocused(rgb: np.ndarray, sigma_px: float, dice: Dice) -> np.ndarray:

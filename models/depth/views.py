@@ -13,6 +13,7 @@ import numpy as np
 from depth.frames import Frame, read_image
 from render.dice import Dice
 from render.samples import FARTHEST_MM, PERSON_BIT
+from render.transforms import about_x, about_y, about_z
 
 NEAREST_M = 0.4
 FAR_M = 16.0
@@ -29,10 +30,6 @@ class View(NamedTuple):
     homography: np.ndarray
     camera: np.ndarray
     nearer_by: float
-
-
-def rotation(angle: float, axis: int) -> np.ndarray:
-    return cv2.Rodrigues(angle * np.eye(3)[axis])[0]
 
 
 def largest_view(tangents: np.ndarray, dice: Dice) -> np.ndarray:
@@ -53,7 +50,8 @@ def random_view(frame: Frame, zoom: float, true_scale: bool, dice: Dice) -> View
     yaw, pitch = map(dice.within, np.arctan(whole) - np.arctan(tangents))
     roll = dice.gauss(0, 0.25 if not true_scale and dice.chance(0.12) else 0.03)
     mirror = [dice.side(), 1, 1]
-    turn = rotation(yaw, 1) @ rotation(pitch, 0) @ rotation(roll, 2) * mirror
+    aim = about_y(math.degrees(yaw)) @ about_x(math.degrees(pitch)) @ about_z(math.degrees(roll))
+    turn = aim[:3, :3] * mirror
     homography = turn * [*tangents, 1] / np.array([[*whole, 1]]).T
 
     is_lens = tangents.max() > NARROWEST_TANGENT

@@ -1,4 +1,4 @@
-"""Reading, shrinking and encoding pictures, always in RGB or RGBA order."""
+"""Reading, shrinking, blurring and encoding pictures, always in RGB or RGBA order."""
 
 from pathlib import Path
 
@@ -41,6 +41,13 @@ def shrink(image: np.ndarray, long_side: int) -> np.ndarray:
         return image
     size = (max(1, round(image.shape[1] * scale)), max(1, round(image.shape[0] * scale)))
     return cv2.resize(image, size, interpolation=cv2.INTER_AREA)
+
+
+def streak_kernel(points_px: np.ndarray, reach_px: int) -> np.ndarray:
+    """Blurs along [N, 2] offsets across and down, none further out than `reach_px`."""
+    taps = np.arange(-reach_px, reach_px + 1)
+    across, down = np.maximum(0, 1 - np.abs(points_px.T[..., None] - taps))
+    return down.T @ across / len(points_px)
 
 
 def compress_light(light: np.ndarray) -> np.ndarray:

@@ -1,14 +1,13 @@
-"""One rendered view, and how a folder of them is written and read."""
+"""One rendered view, and how a folder of them is written."""
 
 import json
-from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 
 import cv2
 import numpy as np
 
-from render.images import read_image, write_jpeg
+from render.images import write_jpeg
 
 PERSON_BIT = 0x8000
 FARTHEST_MM = 0x7FFF
@@ -43,19 +42,3 @@ def write_sample(folder: Path, name: str, sample: Sample) -> str:
         "place": sample.place,
     }
     return json.dumps(entry) + "\n"
-
-
-def read_folder(folder: Path) -> Iterator[Sample]:
-    for index in sorted(folder.glob("index-*.jsonl")):
-        for line in index.read_text().splitlines():
-            entry = json.loads(line)
-            labels = read_image(folder / f"{entry['id']}.png")
-            yield Sample(
-                rgb=read_image(folder / f"{entry['id']}.jpg"),
-                depth_m=(labels & FARTHEST_MM).astype(np.float32) / 1000,
-                person=labels >= PERSON_BIT,
-                focal_px=entry["focal_px"],
-                gravity=np.array(entry["gravity"], np.float32),
-                camera_height_m=entry["camera_height_m"],
-                place=entry["place"],
-            )

@@ -8,6 +8,7 @@ import numpy as np
 from render.camera import Camera, Lens
 from render.dice import Dice
 from render.drawing.exposure import Exposure, meter
+from render.images import streak_kernel
 from render.walks.courses import SPEED_M_PER_S
 
 FRAME_SIZES = ((160, 212), (160, 212), (144, 256))
@@ -70,5 +71,4 @@ class CarriedPhone:
         opening, closing = self.camera(time_s), self.camera(time_s + self._shutter_s)
         streak_px = (opening.to_world.T @ closing.to_world)[:2, 2] * self.lens.focal_px
         points = np.linspace(-0.5, 0.5, 9)[:, None] * streak_px
-        across, down = np.maximum(0, 1 - np.abs(points.T[..., None] - np.arange(-4, 5)))
-        return (down.T @ across / len(points)).astype(np.float32)
+        return streak_kernel(points, reach_px=4).astype(np.float32)
