@@ -1,67 +1,37 @@
 // Turns each frame into a reading: by the depth sensor when it has an answer,
 // and otherwise by the depth model.
 import { brightness } from '../../helpers/brightness';
-import { clamp, mean, toDegrees } from '../../helpers/numbers';
 import type { Observable } from '../../helpers/Store';
 import type { LazyModel } from '../../modes/LazyModel';
-import type { DepthGrid, Frame, Picture, Size } from '../../services';
+import type { Frame, Picture } from '../../services';
 import type { Settings } from '../../settings/records';
-import { DEPTH_INPUT, DEPTH_OUTPUT } from '../depthModelShape';
+import { DEPTH_INPUT } from '../depthModelShape';
 import { lensOf } from '../geometry/lens';
-import { ObstacleFinder } from '../geometry/ObstacleFinder';
-import { ScaleKeeper } from '../motion/ScaleKeeper';
-import { Steadier } from '../motion/Steadier';
-import {
-  CAMERA_RANGE_M,
-  MIN_CONFIDENCE,
-  SENSOR_RANGE_M,
-  type RawReading,
-  type TimedDistance,
-} from '../reading';
+import { blindReading, DepthReader, type Measurement } from './DepthReader';
 import { estimateDepth, type DepthEstimate } from './estimateDepth';
 
 /** A depth model gives plausible depth for a black frame. */
 const BLACK_BELOW = 6;
-// Beside a sensor the model runs only now and then, to mark people.
+/** Beside a sensor the model runs only now and then, to mark people. */
 const PEOPLE_REFRESH_MS = 500;
-const PEOPLE_KEPT_MS = 1000;
-
-export interface Measurement<Reading = RawReading> {
-  reading: Reading;
-  grid: DepthGrid | null;
-}
-
-function blindReading({ timestampMs, gravity }: Frame): RawReading {
-  return {
-    timestampMs,
-    rawM: null,
-    azimuthDeg: 0,
-    confidence: 0,
-    label: null,
-    maxRangeM: CAMERA_RANGE_M,
-    pitchDeg: gravity && toDegrees(Math.asin(clamp(gravity.z, -1, 1))),
-  };
-}
 
 export class DepthSource {
-  private readonly finder = new ObstacleFinder();
-  private readonly scaleKeeper = new ScaleKeeper();
-  private readonly steadier = new Steadier();
-  private people: { map: Float32Array; timestampMs: number } | null = null;
+  private readonly reader: DepthReader;
   private peopleAskedMs = -Infinity;
 
   constructor(
     private readonly model: LazyModel,
-    private readonly settings: Observable<Settings>,
-  ) {}
+    settings: Observable<Settings>,
+  ) {
+    this.reader = new DepthReader(settings);
+  }
 
   async measure(frame: Frame): Promise<Measurement> {
-    const { sensorDepth } = frame;
-    const sensed = sensorDepth && this.read(frame, sensorDepth, SENSOR_RANGE_M);
+    const sensed = this.reader.fromSensor(frame);
     if (sensed) {
       // A model that fails costs a sensor only its "person" label.
       await this.refreshPeople(frame).catch(() => undefined);
-      return { reading: { ...sensed, confidence: 1 }, grid: sensorDepth };
+      return sensed;
     }
 
     const picture = await frame.resized(DEPTH_INPUT);
@@ -69,48 +39,11 @@ export class DepthSource {
       return { reading: blindReading(frame), grid: null };
     }
     const estimate = await this.estimate(frame, picture);
-    const { confidence } = estimate;
-    const blind = { ...blindReading(frame), confidence };
-    if (!(confidence >= MIN_CONFIDENCE)) {
-      return { reading: blind, grid: estimate.grid };
-    }
-    const { grid, step } = this.scaleKeeper.rescale(estimate, picture, frame);
-    const seen = this.read(frame, grid, CAMERA_RANGE_M);
-    if (!seen) return { reading: blind, grid };
-    const rawM = this.steadier.steady(seen, step);
-    return { reading: { ...seen, rawM, confidence }, grid };
+    return this.reader.fromModel(frame, picture, estimate);
   }
 
-  private read(
-    frame: Frame,
-    grid: DepthGrid,
-    maxRangeM: number,
-  ): (RawReading & TimedDistance) | null {
-    const { gravity, timestampMs } = frame;
-    const sighting = this.finder.find(
-      { grid, lens: lensOf(frame), gravity, timestampMs, maxRangeM },
-      this.settings.get().followObstacles,
-    );
-    if (!sighting) return null;
-    const isPerson = this.showsPerson(sighting.cells, grid, timestampMs);
-    return {
-      ...blindReading(frame),
-      rawM: sighting.distanceM,
-      azimuthDeg: sighting.azimuthDeg,
-      label: isPerson ? 'person' : null,
-      maxRangeM,
-    };
-  }
-
-  private async estimate(
-    frame: Frame,
-    picture: Picture,
-  ): Promise<DepthEstimate> {
-    const { gravity, timestampMs } = frame;
-    const lens = lensOf(frame);
-    const estimate = await estimateDepth(this.model, picture, lens, gravity);
-    this.people = { map: estimate.person, timestampMs };
-    return estimate;
+  private estimate(frame: Frame, picture: Picture): Promise<DepthEstimate> {
+    return estimateDepth(this.model, picture, lensOf(frame), frame.gravity);
   }
 
   /** Takes the pixels now, and lets the model answer in its own time. */
@@ -119,21 +52,8 @@ export class DepthSource {
     if (sinceMs < PEOPLE_REFRESH_MS) return;
     this.peopleAskedMs = frame.timestampMs;
     const picture = await frame.resized(DEPTH_INPUT);
-    this.estimate(frame, picture).catch(() => undefined);
-  }
-
-  private showsPerson(cells: number[], grid: Size, nowMs: number): boolean {
-    const { people } = this;
-    if (!people || Math.abs(nowMs - people.timestampMs) > PEOPLE_KEPT_MS) {
-      return false;
-    }
-    const chances = cells.map(cell => {
-      const across = ((cell % grid.width) + 0.5) / grid.width;
-      const down = (Math.floor(cell / grid.width) + 0.5) / grid.height;
-      const column = Math.floor(across * DEPTH_OUTPUT.width);
-      const row = Math.floor(down * DEPTH_OUTPUT.height);
-      return people.map[row * DEPTH_OUTPUT.width + column];
-    });
-    return mean(chances) > 0.5;
+    this.estimate(frame, picture)
+      .then(estimate => this.reader.markPeople(frame, estimate))
+      .catch(() => undefined);
   }
 }

@@ -1,7 +1,7 @@
 // A low box leaves the bottom of the picture while it is still a metre or more
 // away. This carries it on for a moment, at the speed that it was closing.
 import type { TimedDistance } from '../reading';
-import { APPROACH_WINDOW_MS, findApproach } from '../tracking/approach';
+import { findApproach, withReading } from '../tracking/approach';
 import type { Obstacle } from './beam';
 
 /** The user may have stopped or turned, so the guess must not last. */
@@ -21,12 +21,8 @@ export class Reckoning {
 
   /** Its near side is in the picture, so its distance is as seen. */
   whole(seen: Obstacle, timestampMs: number): Obstacle {
-    this.recent = [
-      ...this.recent,
-      { rawM: seen.distanceM, timestampMs },
-    ].filter(
-      each => Math.abs(timestampMs - each.timestampMs) <= APPROACH_WINDOW_MS,
-    );
+    const reading = { rawM: seen.distanceM, timestampMs };
+    this.recent = withReading(this.recent, reading);
     const approach = findApproach(this.recent);
     this.closing = approach && {
       distanceM: approach.fittedM,

@@ -2,12 +2,7 @@
 // smoothed one less its lag, or a sudden nearer one.
 import { clamp } from '../../helpers/numbers';
 import type { TimedDistance } from '../reading';
-import {
-  APPROACH_WINDOW_MS,
-  findApproach,
-  isJump,
-  type Approach,
-} from './approach';
+import { findApproach, withReading, type Approach } from './approach';
 import { RAW_WEIGHT, Smoother } from './Smoother';
 import { SuddenObstacle } from './SuddenObstacle';
 
@@ -39,22 +34,15 @@ export class Track {
   private readonly sudden = new SuddenObstacle();
   private recent: TimedDistance[] = [];
 
-  private get newest(): TimedDistance | undefined {
-    return this.recent[this.recent.length - 1];
-  }
-
   /** Whether a reading belongs to this run. */
   continuesWith({ timestampMs }: TimedDistance): boolean {
-    if (!this.newest) return false;
-    const gapMs = timestampMs - this.newest.timestampMs;
+    if (this.recent.length === 0) return false;
+    const gapMs = timestampMs - this.recent[this.recent.length - 1].timestampMs;
     return gapMs > 0 && gapMs <= FORGET_AFTER_MS;
   }
 
   add(reading: TimedDistance): TrackedDistance {
-    if (this.newest && isJump(this.newest, reading)) this.recent = [];
-    this.recent = [...this.recent, reading].filter(
-      each => reading.timestampMs - each.timestampMs <= APPROACH_WINDOW_MS,
-    );
+    this.recent = withReading(this.recent, reading);
     const suddenM = this.sudden.add(reading, this.smoother.smoothedM);
     const smoothedM = this.smoother.add(reading);
     const approach = findApproach(this.recent);

@@ -3,7 +3,7 @@
 import { mean } from '../../helpers/numbers';
 import type { TimedDistance } from '../reading';
 
-export const APPROACH_WINDOW_MS = 600;
+const WINDOW_MS = 600;
 const MIN_READINGS = 3;
 const MIN_SPAN_MS = 300;
 const MIN_SPEED_M_PER_S = 0.3;
@@ -43,9 +43,21 @@ export function longestStepM(elapsedMs: number): number {
 }
 
 /** More than a step and noise explain, so the later reading is of another thing. */
-export function isJump(from: TimedDistance, to: TimedDistance): boolean {
+function isJump(from: TimedDistance, to: TimedDistance): boolean {
   const stepM = longestStepM(to.timestampMs - from.timestampMs);
   return Math.abs(to.rawM - from.rawM) > stepM + JUMP_SHARE * to.rawM;
+}
+
+/** The latest readings of the same thing as `reading`, ending with it. */
+export function withReading(
+  recent: readonly TimedDistance[],
+  reading: TimedDistance,
+): TimedDistance[] {
+  const isSameThing =
+    recent.length > 0 && !isJump(recent[recent.length - 1], reading);
+  return [...(isSameThing ? recent : []), reading].filter(
+    each => Math.abs(reading.timestampMs - each.timestampMs) <= WINDOW_MS,
+  );
 }
 
 /** Null unless the readings close steadily, at a walking pace. */
