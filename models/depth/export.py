@@ -32,7 +32,7 @@ class AppModel(nn.Module):
         self.student = student
 
     def forward(self, pixels: Tensor, camera: Tensor) -> Tensor:
-        log_depth, accurate, person, sighted = self.student(pixels.float()[..., :3], camera)
+        log_depth, accurate, person, sighted, _ = self.student(pixels.float()[..., :3], camera)
         depth_m = log_depth.clamp(math.log(NEAREST_M), math.log(FARTHEST_M)).exp()
         below_m = depth_m * rays(camera, *depth_m.shape[1:])[1].reshape(depth_m.shape)
         depth_m = depth_m * (1 - CAUTION * ((GROUND_BELOW_M - below_m) / FADE_M).clamp(1e-3, 1))
@@ -49,9 +49,18 @@ def with_byte_weights(model_file: Path) -> bytes:
     return bytes(shrinker.quantize().quantized_model)
 
 
-def check(content: bytes, model: AppModel, inputs: dict[str, Tensor]) -> None:
+def example_inputs() -> dict[str, Tensor]:
+    torch.manual_seed(0)
+    patches = functional.interpolate(torch.rand(1, 4, 6, 5), (INPUT_HEIGHT, INPUT_WIDTH))
+    return {
+        "pixels": (patches * 255).byte().permute(0, 2, 3, 1).contiguous(),
+        "camera": torch.tensor([[0.48, 0.64, 0.0, 1.0, 0.0]]),
+    }
+
+
+def check(content: bytes, model: AppModel) -> None:
     """Feeds the file by position, as the app does."""
-    interpreter = Interpreter(model_content=content)
+    inputs, interpreter = example_inputs(), Interpreter(model_content=content)
     interpreter.allocate_tensors()
     for detail, value in zip(interpreter.get_input_details(), inputs.values(), strict=True):
         interpreter.set_tensor(detail["index"], value.numpy())
@@ -70,17 +79,11 @@ def main() -> None:
     student = Student()
     student.load_state_dict(torch.load(args.checkpoint))
     model = AppModel(student).eval()
-    torch.manual_seed(0)
-    patches = functional.interpolate(torch.rand(1, 4, 6, 5), (INPUT_HEIGHT, INPUT_WIDTH))
-    inputs = {
-        "pixels": (patches * 255).byte().permute(0, 2, 3, 1).contiguous(),
-        "camera": torch.tensor([[0.48, 0.64, 0.0, 1.0, 0.0]]),
-    }
     with tempfile.TemporaryDirectory() as folder:
         full_size = Path(folder) / "float32.tflite"
-        litert_torch.convert(model, sample_kwargs=inputs).export(str(full_size))
+        litert_torch.convert(model, sample_kwargs=example_inputs()).export(str(full_size))
         content = with_byte_weights(full_size)
-    check(content, model, inputs)
+    check(content, model)
     args.output.write_bytes(content)
     print(f"{args.output}: {len(content) / 1e6:.1f} MB")
 

@@ -1,7 +1,7 @@
 """The folder format that every training source shares with the renderer's output.
 
-A folder holds ID.jpg, an ID.png of depth codes where depth is known, and index-*.jsonl files that
-list each frame's size, focal length and gravity.
+A folder holds ID.jpg, an ID.png of depth codes where depth is known, an ID.npy of traits where the
+teacher labelled it, and index-*.jsonl files that list each frame's size, focal length and gravity.
 """
 
 import json
@@ -13,10 +13,11 @@ from typing import NamedTuple
 import cv2
 import numpy as np
 
-from render.samples import FARTHEST_MM, PERSON_BIT
+from render.samples import index_line, to_codes
 
 PICTURE_SIDE = 640
 LABEL_SIDE = 256
+TRAITS, TRAIT_ZERO, STEPS_PER_TRAIT = 64, 128, 24
 
 
 @dataclass
@@ -28,6 +29,7 @@ class Capture:
     gravity: list[float] | None = None
     depth_m: np.ndarray | None = None
     person: np.ndarray | None = None
+    traits: np.ndarray | None = None
 
 
 class Frame(NamedTuple):
@@ -45,8 +47,11 @@ class Frame(NamedTuple):
         return np.array([self.width, self.height]) / (2 * self.focal_px)
 
     def read_codes(self) -> np.ndarray:
-        """Millimetres in the low 15 bits, 0 for unknown, with the top bit set on people."""
         return read_image(self.picture.with_suffix(".png"), cv2.IMREAD_UNCHANGED)
+
+    def read_traits(self) -> np.ndarray:
+        steps = np.load(self.picture.with_suffix(".npy")).astype(np.float32)
+        return (steps - TRAIT_ZERO) / STEPS_PER_TRAIT
 
 
 def read_image(path: Path, flags: int = cv2.IMREAD_COLOR) -> np.ndarray:
@@ -56,10 +61,7 @@ def read_image(path: Path, flags: int = cv2.IMREAD_COLOR) -> np.ndarray:
     return image
 
 
-def to_codes(depth_m: np.ndarray, person: np.ndarray | None) -> np.ndarray:
-    codes = (depth_m * 1000).clip(0, FARTHEST_MM).astype(np.uint16)
-    if person is not None:
-        codes[person] |= PERSON_BIT
+def shrunk(codes: np.ndarray) -> np.ndarray:
     size = [min(side, LABEL_SIDE) for side in codes.shape[::-1]]
     return cv2.resize(codes, size, interpolation=cv2.INTER_NEAREST_EXACT)
 
@@ -74,15 +76,11 @@ def write_folder(folder: Path, captures: Iterable[Capture]) -> None:
         bgr = cv2.resize(capture.bgr, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
         cv2.imwrite(str(folder / f"{name}.jpg"), bgr, [cv2.IMWRITE_JPEG_QUALITY, 92])
         if capture.depth_m is not None:
-            cv2.imwrite(str(folder / f"{name}.png"), to_codes(capture.depth_m, capture.person))
-        entry = {
-            "id": name,
-            "width": bgr.shape[1],
-            "height": bgr.shape[0],
-            "focal_px": round(capture.focal_px * scale, 2),
-            "gravity": capture.gravity or [0, 0, 0],
-        }
-        lines.append(json.dumps(entry) + "\n")
+            codes = to_codes(capture.depth_m, capture.person)
+            cv2.imwrite(str(folder / f"{name}.png"), shrunk(codes))
+        if capture.traits is not None:
+            np.save(folder / f"{name}.npy", capture.traits)
+        lines.append(index_line(name, bgr, capture.focal_px * scale, capture.gravity or [0, 0, 0]))
     (folder / "index-0.jsonl").write_text("".join(lines))
 
 

@@ -14,9 +14,10 @@ from depth.student import Prediction
 
 FULL_WEIGHT_WITHIN_M = 3.5
 NEAR_M = 1.5
-STANDING_OUT_WEIGHT = 6
+STANDING_OUT_WEIGHT = 5
 ACCURATE_WITHIN = math.log(1.25)
 TIMELY_WITHIN = math.log(1.1)
+TRAITS_WEIGHT = 3
 CELLS = (1, 2)
 
 
@@ -81,8 +82,13 @@ def person_loss(person: Tensor, truth: Tensor) -> Tensor:
     return weighted_mean(cross_entropy(person, is_person, reduction="none"), known)
 
 
+def traits_loss(traits: Tensor, taught: Tensor) -> Tensor:
+    """A view that has no traits is given zeros, and costs nothing."""
+    return TRAITS_WEIGHT * (traits - taught).square().flatten(1).mean(1) * taught.flatten(1).any(1)
+
+
 def student_loss(
-    prediction: Prediction, truth: Tensor, marks_people: Tensor, sighted: Tensor
+    prediction: Prediction, truth: Tensor, traits: Tensor, marks_people: Tensor, sighted: Tensor
 ) -> Tensor:
     true_depth, known, _ = truth.unbind(1)
     accurate = (prediction.log_depth - true_depth).abs() < ACCURATE_WITHIN
@@ -90,6 +96,7 @@ def student_loss(
     maps = (
         depth_loss(prediction.log_depth, truth, caution=0.6)
         + person_loss(prediction.person, truth) * marks_people
+        + traits_loss(prediction.traits, traits)
         + 0.1 * weighted_mean(doubt, known)
     )
-    return maps * sighted + cross_entropy(prediction.sighted, sighted.float(), reduction="none") / 2
+    return maps * sighted + cross_entropy(prediction.sighted, sighted.float(), reduction="none")

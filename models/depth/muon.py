@@ -11,7 +11,8 @@ from torch import Tensor, nn
 MOMENTUM = 0.92
 WEIGHT_DECAY = 0.03
 SMALLEST_MATRIX_SIDE = 16
-RATE_FACTORS = {"decoder": 2, "fine_context": 2, "maps": 2}  # Small layers have large weights.
+# Small layers have large weights.
+RATE_FACTORS = {"decoder": 2, "fine_context": 2, "maps": 2, "recogniser": 2}
 
 
 def orthogonalised(matrix: Tensor) -> Tensor:

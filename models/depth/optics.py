@@ -8,16 +8,18 @@ import numpy as np
 from render.dice import Dice
 from render.images import streak_kernel
 
-FAULT_SHARES = {"none": 0.96, "covered": 0.006, "black": 0.006, "blown": 0.006, "smeared": 0.022}
-BLURRED_SHARE = 0.14
+FAULT_SHARES = {"none": 0.958, "covered": 0.004, "black": 0.004, "blown": 0.004, "smeared": 0.03}
+BLURRED_SHARE = 0.11
 BLACK_LEVEL = 0.035 * 255
 BLOWN_SHARE = 0.85
-SMEAR_CONTRAST = 0.06 * 255
+SMEAR_CONTRAST = 0.03
 GRAIN = np.random.default_rng(0).standard_normal(1 << 20, np.float32)
 
 
 def streaked(rgb: np.ndarray, length_px: float, dice: Dice) -> np.ndarray:
-    angle, reach = dice.uniform(0, math.pi), math.ceil(length_px / 2)
+    """A hand mostly turns sideways."""
+    angle = dice.gauss(0, 0.05) if dice.chance(0.5) else dice.uniform(0, math.pi)
+    reach = math.ceil(length_px / 2)
     points = np.outer(np.linspace(-0.5, 0.5, 4 * reach), [math.cos(angle), math.sin(angle)])
     return cv2.filter2D(rgb, -1, streak_kernel(length_px * points, reach))
 
@@ -26,13 +28,24 @@ def defocused(rgb: np.ndarray, sigma_px: float, dice: Dice) -> np.ndarray:
     return cv2.GaussianBlur(rgb, (0, 0), sigma_px, None, sigma_px * dice.log_uniform(0.7, 1.6))
 
 
-def blur(rgb: np.ndarray, smeared: bool, dice: Dice) -> np.ndarray:
+def enlarged(rgb: np.ndarray, times: float) -> np.ndarray:
+    small = cv2.resize(rgb, None, None, 1 / times, 1 / times, cv2.INTER_AREA)
+    return cv2.resize(small, rgb.shape[1::-1], interpolation=cv2.INTER_CUBIC)
+
+
+def smear(rgb: np.ndarray, dice: Dice) -> np.ndarray:
+    side = rgb.shape[1]
+    if dice.chance(0.45):
+        return defocused(rgb, side * dice.log_uniform(0.04, 0.12), dice)
+    length_px = side * dice.uniform(0.25, 0.7)
+    return streaked(defocused(rgb, dice.uniform(0.5, 2), dice), length_px, dice)
+
+
+def blur(rgb: np.ndarray, dice: Dice) -> np.ndarray:
     """Softens views at any distance, so that softness cannot pass for nearness."""
     side = rgb.shape[1]
-    if smeared and dice.chance(0.6):
-        return defocused(rgb, side * dice.log_uniform(0.04, 0.12), dice)
-    if smeared:
-        return streaked(defocused(rgb, 1, dice), side * dice.uniform(0.25, 0.7), dice)
+    if dice.chance(BLURRED_SHARE):
+        rgb = enlarged(rgb, dice.uniform(1.3, 3))
     if dice.chance(BLURRED_SHARE):
         rgb = defocused(rgb, side * dice.log_uniform(0.003, 0.022), dice)
     if dice.chance(BLURRED_SHARE):
@@ -98,7 +111,9 @@ def photograph(rgb: np.ndarray, may_smear: bool, dice: Dice) -> tuple[np.ndarray
     """Gives the view as a sensor would record it, and whether it can still be read."""
     fault = dice.weighted(FAULT_SHARES)
     smeared = may_smear and fault == "smeared"
-    light = recolour(blur(rgb, smeared, dice), dice)
+    light = recolour((smear if smeared else blur)(rgb, dice), dice)
+    # A smeared plain wall is still a plain wall.
+    shows_smear = smeared and light[::4, ::4].std((0, 1)).max() > SMEAR_CONTRAST
     if dice.chance(0.7):
         light *= shading(light.shape, 1, dice)
     light = expose(light, fault, dice)
@@ -111,7 +126,6 @@ def photograph(rgb: np.ndarray, may_smear: bool, dice: Dice) -> tuple[np.ndarray
         fault == "covered"
         or grey.mean() < BLACK_LEVEL
         or (grey >= 250).mean() > BLOWN_SHARE
-        # A smeared plain wall is still a plain wall.
-        or (smeared and grey.std() > SMEAR_CONTRAST)
+        or shows_smear
     )
     return rgb, not blind

@@ -9,7 +9,7 @@ from depth.frames import read_index
 from depth.views import Size, View, close_zoom, random_view, truth_of
 from render.dice import Dice
 
-CLOSE_SHARE = 0.45
+CLOSE_SHARE = 0.38
 
 
 class Source(NamedTuple):
@@ -23,6 +23,7 @@ class Source(NamedTuple):
     max_zoom: float = 1.0
     carried: bool = False
     marks_people: bool = True
+    has_traits: bool = False
 
 
 class Example(NamedTuple):

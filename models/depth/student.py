@@ -7,21 +7,28 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from depth.frames import TRAITS
+
 INPUT_WIDTH, INPUT_HEIGHT = 128, 160
 INPUT_SIZE = (INPUT_WIDTH, INPUT_HEIGHT)
 OUTPUT_SIZE = (INPUT_WIDTH // 4, INPUT_HEIGHT // 4)
+TRAITS_SIZE = (INPUT_WIDTH // 16, INPUT_HEIGHT // 16)
 BACKBONE = "mobilenetv3_large_100.ra_in1k"
 HEADS = 4
 LEAST_DESCENT = 0.06
 
 
 class Prediction(NamedTuple):
-    """Maps of log metres and of logits, and one logit a frame for whether it can be read."""
+    """Maps of log metres and of logits, and one logit a frame for whether it can be read.
+
+    `traits` is for training only: matching the teacher's teaches it what things are.
+    """
 
     log_depth: Tensor
     accurate: Tensor
     person: Tensor
     sighted: Tensor
+    traits: Tensor
 
 
 def log_spread(camera: Tensor) -> Tensor:
@@ -68,17 +75,23 @@ def rays(camera: Tensor, height: int, width: int) -> tuple[Tensor, Tensor]:
     return place, (place * slope).sum(2, keepdim=True) + camera[:, 4:5].unsqueeze(1)
 
 
-class Ground(nn.Linear):
-    """Tells each cell where it is, and how far away level ground would be if it showed there."""
+def ground_hints(camera: Tensor, stride: int) -> Tensor:
+    """Where each cell is, and how far away level ground would be if it showed there."""
+    place, descent = rays(camera, INPUT_HEIGHT // stride, INPUT_WIDTH // stride)
+    log_size = log_spread(camera) - descent.clamp(min=LEAST_DESCENT).log()
+    knows_gravity = camera[:, 2:].square().sum(1, keepdim=True).unsqueeze(1)
+    return torch.cat([place, 2 * descent, knows_gravity * log_size], dim=2)
 
+
+def doubled(features: Tensor) -> Tensor:
+    return functional.interpolate(features, scale_factor=2, mode="bilinear")
+
+
+class Ground(nn.Linear):
     def __init__(self, width: int) -> None:
         super().__init__(4, width)
 
-    def add_to(self, features: Tensor, camera: Tensor) -> Tensor:
-        place, descent = rays(camera, *features.shape[2:])
-        log_size = log_spread(camera) - descent.clamp(min=LEAST_DESCENT).log()
-        knows_gravity = camera[:, 2:].square().sum(1, keepdim=True).unsqueeze(1)
-        hints = torch.cat([place, 2 * descent, knows_gravity * log_size], dim=2)
+    def add_to(self, features: Tensor, hints: Tensor) -> Tensor:
         return features + to_map(self(hints), features)
 
 
@@ -143,13 +156,26 @@ class Refine(nn.Module):
         )
         self.uprights = nn.ModuleList(upright_block(outputs) for _ in range(uprights))
 
-    def forward(self, coarse: Tensor, skip: Tensor, camera: Tensor) -> Tensor:
-        enlarged = functional.interpolate(self.narrow(coarse), scale_factor=2, mode="bilinear")
-        joined = functional.relu(self.ground.add_to(enlarged + self.skip(skip), camera))
+    def forward(self, coarse: Tensor, skip: Tensor, hints: Tensor) -> Tensor:
+        enlarged = doubled(self.narrow(coarse))
+        joined = functional.relu(self.ground.add_to(enlarged + self.skip(skip), hints))
         features = functional.relu(joined + self.blend(joined))
         for block in self.uprights:
             features = features + block(features)
         return features
+
+
+class Recogniser(nn.Module):
+    """Guesses the teacher's traits. The exported file leaves it out."""
+
+    def __init__(self, coarse: int, skip: int, hidden: int) -> None:
+        super().__init__()
+        self.coarse, self.skip = nn.Conv2d(coarse, hidden, 1), nn.Conv2d(skip, hidden, 1)
+        self.traits = nn.Conv2d(hidden, TRAITS, 1)
+        nn.init.zeros_(self.traits.weight)
+
+    def forward(self, coarse: Tensor, skip: Tensor) -> Tensor:
+        return self.traits(functional.relu(doubled(self.coarse(coarse)) + self.skip(skip)))
 
 
 class Student(nn.Module):
@@ -176,16 +202,19 @@ class Student(nn.Module):
         self.whole = nn.Sequential(
             nn.LayerNorm(160), nn.Linear(160, 64), nn.ReLU(), nn.Linear(64, 2)
         )
+        self.recogniser = Recogniser(160, 112, hidden=192)
 
     def forward(self, pixels: Tensor, camera: Tensor) -> Prediction:
         """Takes [N, H, W, 3] colours in 0-255, and two half-angle tangents then gravity."""
+        hints = {stride: ground_hints(camera, stride) for stride in (4, 8, 16, 32)}
         quarter = self.encoder[0](normalised(pixels))
         eighth = self.encoder[1](quarter)
-        sixteenth = self.encoder[2](self.early_ground.add_to(eighth, camera))
-        coarsest = self.late_ground.add_to(self.token_norm(self.encoder[3](sixteenth)), camera)
+        sixteenth = self.encoder[2](self.early_ground.add_to(eighth, hints[8]))
+        coarsest = self.late_ground.add_to(self.token_norm(self.encoder[3](sixteenth)), hints[32])
         coarsest = self.coarse_context(coarsest, camera)
-        features = self.fine_context(self.decoder[0](coarsest, sixteenth, camera), camera)
-        features = self.decoder[2](self.decoder[1](features, eighth, camera), quarter, camera)
+        features = self.fine_context(self.decoder[0](coarsest, sixteenth, hints[16]), camera)
+        features = self.decoder[2](self.decoder[1](features, eighth, hints[8]), quarter, hints[4])
         maps, whole = self.maps(features), self.whole(to_tokens(coarsest).mean(1))
         log_scale = whole[:, 0:1].unsqueeze(-1) - log_spread(camera)
-        return Prediction(maps[:, 0] + log_scale, maps[:, 1], maps[:, 2], whole[:, 1])
+        traits = self.recogniser(coarsest, sixteenth)
+        return Prediction(maps[:, 0] + log_scale, maps[:, 1], maps[:, 2], whole[:, 1], traits)

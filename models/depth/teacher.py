@@ -6,19 +6,12 @@ their sizes over to scenes that no depth sensor recorded.
 
 from typing import NamedTuple
 
-import torch
 from torch import Tensor, nn
 from torch.nn import functional
-from transformers import Dinov2Model
 
-from depth.student import normalised
+from depth.dino import FEATURE_WIDTH, PATCHES, summary_of
 
-BACKBONE = "facebook/dinov2-small"
-LAYERS = (8, 10, 12)
-FEATURE_WIDTH = 384 * len(LAYERS)
-PATCHES = 12
 CELLS_PER_PATCH = 3
-INPUT_SIZE = (14 * PATCHES, 14 * PATCHES)
 OUTPUT_SIZE = (CELLS_PER_PATCH * PATCHES, CELLS_PER_PATCH * PATCHES)
 HEAD_WIDTH = 96
 
@@ -30,17 +23,9 @@ class Lesson(NamedTuple):
     person: Tensor
     log_aspect: Tensor
 
-
-class Backbone:
-    def __init__(self) -> None:
-        self.model = Dinov2Model.from_pretrained(BACKBONE)
-        self.features(torch.zeros(1, *INPUT_SIZE, 3))  # Sets itself up before threads share it.
-
-    @torch.no_grad()
-    def features(self, pixels: Tensor) -> Tensor:
-        states = self.model(normalised(pixels), output_hidden_states=True).hidden_states
-        layers = [functional.layer_norm(states[n], states[n].shape[-1:]) for n in LAYERS]
-        return torch.cat(layers, dim=2)
+    @property
+    def aspect(self) -> float:
+        return self.log_aspect.exp().clamp(0.67, 1.5).item()
 
 
 def residual_block() -> nn.Sequential:
@@ -63,7 +48,7 @@ class Head(nn.Module):
         self.whole = nn.Linear(HEAD_WIDTH, 2)
 
     def forward(self, features: Tensor) -> Lesson:
-        context = self.context(torch.cat([features[:, 0], features.mean(1)], dim=1))
+        context = self.context(summary_of(features))
         tokens = self.narrow(features)[:, 1:] + context[:, None]
         grid = tokens.unflatten(1, (PATCHES, PATCHES)).permute(0, 3, 1, 2)
         for block in self.blocks:

@@ -4,38 +4,43 @@ import argparse
 from pathlib import Path
 
 import cv2
+import numpy as np
 import torch
 from torch import Tensor
 from torch.utils.data import default_collate
 
 from depth.crew import Crew
+from depth.frames import TRAITS
 from depth.held_out import HeldOut
 from depth.kernels import quicken
 from depth.losses import student_loss
 from depth.muon import Muon
 from depth.optics import photograph
 from depth.rounds import resume, run_round
+from depth.shadows import shadowed
 from depth.sources import Mixture, Source
-from depth.student import INPUT_SIZE, OUTPUT_SIZE, Student
-from depth.views import picture_of
+from depth.student import INPUT_SIZE, OUTPUT_SIZE, TRAITS_SIZE, Student
+from depth.views import picture_of, traits_of
 from render.dice import Dice
 
 SOURCES = [
-    Source("renders", 0.11, max_zoom=1.6),
-    Source("renders-walking", 0.12, carried=True),
-    Source("renders-last-steps", 0.09, carried=True),
-    Source("renders-clear-ways", 0.06, carried=True),
-    Source("renders-people", 0.07, max_zoom=1.2),
-    Source("renders-tables", 0.075, max_zoom=1.4),
-    Source("nyu", 0.08, max_zoom=6),
-    Source("sun-measured", 0.06, max_zoom=6),
-    Source("sun3d", 0.008, max_zoom=6),
-    Source("desks", 0.01, max_zoom=4, marks_people=False),
-    Source("table-tops", 0.007, max_zoom=2),
-    Source("sun-photos-labelled", 0.12, max_zoom=4),
-    Source("coco-labelled", 0.18, max_zoom=1.6),
-    Source("pavements-labelled", 0.01, max_zoom=1.3),
+    Source("renders", 0.065, max_zoom=1.4),
+    Source("renders-walking", 0.11, carried=True),
+    Source("renders-last-steps", 0.07, carried=True),
+    Source("renders-clear-ways", 0.05, carried=True),
+    Source("renders-people", 0.045, max_zoom=1.2),
+    Source("renders-tables", 0.035, max_zoom=1.3),
+    Source("nyu", 0.055, max_zoom=5),
+    Source("sun-measured", 0.04, max_zoom=5),
+    Source("sun3d", 0.005, max_zoom=5),
+    Source("desks", 0.006, max_zoom=3, marks_people=False),
+    Source("table-tops", 0.003, max_zoom=2),
+    Source("sun-photos-labelled", 0.11, max_zoom=4, has_traits=True),
+    Source("coco-labelled", 0.4, max_zoom=1.3, has_traits=True),
+    Source("pavements-labelled", 0.006, max_zoom=1.3, has_traits=True),
 ]
+LEAST_SHARE_FOR_TRAITS = 0.2  # A smaller view spans too few of the teacher's patches.
+NO_TRAITS = np.zeros((TRAITS, *TRAITS_SIZE[::-1]), np.float32)
 VIEWS_PER_SHARE = 16
 HELD_OUT_VIEWS = 320
 CHECKPOINT_EVERY_S = 480
@@ -55,7 +60,7 @@ def main() -> None:
     checkpoint = args.checkpoints / "student.pt"
     student = Student(pretrained=not checkpoint.exists())
     resume(student, checkpoint)
-    student.encoder[0].requires_grad_(False)
+    student.encoder[:2].requires_grad_(False)
     # Batch statistics would blur the scale, which is the very thing to be learnt.
     quicken(student.eval())
     mixture = Mixture(args.data, SOURCES)
@@ -64,8 +69,12 @@ def main() -> None:
         source, view, truth, is_close = mixture.draw(dice, OUTPUT_SIZE)
         view.camera[2:] *= dice.chance(0.85 if source.carried else 0.45)
         clean = picture_of(view, INPUT_SIZE, aliased=dice.chance(0.3))
+        if dice.chance(0.3 if source.carried else 0.05):
+            clean = shadowed(clean, dice)
         pixels, sighted = photograph(clean, not is_close, dice)
-        return pixels, view.camera, truth, source.marks_people, sighted
+        has_traits = source.has_traits and view.share_of_frame.prod() > LEAST_SHARE_FOR_TRAITS
+        traits = traits_of(view, TRAITS_SIZE) if has_traits else NO_TRAITS
+        return pixels, view.camera, truth, traits, source.marks_people, sighted
 
     def loss_of_share(dice: Dice) -> Tensor:
         pixels, camera, *answers = default_collate([lesson(dice) for _ in range(VIEWS_PER_SHARE)])

@@ -10,26 +10,28 @@ from torch import Tensor
 from torch.utils.data import default_collate
 
 from depth.crew import CORES, Crew
+from depth.dino import INPUT_SIZE, Dino
 from depth.held_out import HeldOut
 from depth.losses import depth_loss, person_loss
 from depth.muon import Muon
 from depth.rounds import resume, run_round
 from depth.sources import Mixture, Source
 from depth.student import log_spread
-from depth.teacher import INPUT_SIZE, OUTPUT_SIZE, Backbone, Head
+from depth.teacher import OUTPUT_SIZE, Head
 from depth.views import picture_of
 from render.dice import Dice
 
 SOURCES = [
-    Source("renders", 0.42, max_zoom=1.6),
-    Source("renders-tables", 0.09, max_zoom=1.6),
-    Source("nyu", 0.23, max_zoom=4),
-    Source("sun-measured", 0.17, max_zoom=4),
+    Source("renders", 0.3, max_zoom=1.6),
+    Source("renders-tables", 0.12, max_zoom=1.6),
+    Source("renders-people", 0.08, max_zoom=1.3),
+    Source("nyu", 0.25, max_zoom=4),
+    Source("sun-measured", 0.18, max_zoom=4),
     Source("sun3d", 0.02, max_zoom=4),
-    Source("desks", 0.055, max_zoom=3, marks_people=False),
+    Source("desks", 0.035, max_zoom=3, marks_people=False),
     Source("table-tops", 0.015, max_zoom=2),
 ]
-VIEWS = 11_200
+VIEWS = 20_000
 VIEWS_PER_SHARE = 8
 HELD_OUT_VIEWS = 96
 
@@ -44,7 +46,7 @@ def main() -> None:
     cv2.setNumThreads(0)
     torch.set_num_threads(1)
     checkpoint = args.checkpoints / "teacher.pt"
-    backbone, head = Backbone(), Head()
+    backbone, head = Dino(), Head()
     resume(head, checkpoint)
     mixture = Mixture(args.data, SOURCES)
     held_out = HeldOut(args.data, INPUT_SIZE, OUTPUT_SIZE, HELD_OUT_VIEWS)

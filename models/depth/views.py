@@ -31,6 +31,11 @@ class View(NamedTuple):
     camera: np.ndarray
     nearer_by: float
 
+    @property
+    def share_of_frame(self) -> np.ndarray:
+        """Across and down."""
+        return np.abs(self.homography.diagonal()[:2])
+
 
 def largest_view(tangents: np.ndarray, dice: Dice) -> np.ndarray:
     """Half-angle tangents of the largest view of a random shape that fits the frame."""
@@ -48,7 +53,7 @@ def random_view(frame: Frame, zoom: float, true_scale: bool, dice: Dice) -> View
     whole = frame.tangents
     tangents = (whole if true_scale or dice.chance(0.55) else largest_view(whole, dice)) / zoom
     yaw, pitch = map(dice.within, np.arctan(whole) - np.arctan(tangents))
-    roll = dice.gauss(0, 0.25 if not true_scale and dice.chance(0.12) else 0.03)
+    roll = dice.gauss(0, 0.25 if not true_scale and dice.chance(0.16) else 0.03)
     mirror = [dice.side(), 1, 1]
     aim = about_y(math.degrees(yaw)) @ about_x(math.degrees(pitch)) @ about_z(math.degrees(roll))
     turn = aim[:3, :3] * mirror
@@ -79,7 +84,7 @@ def cut(image: np.ndarray, view: View, size: Size, sampling: int, border: int) -
 def picture_of(view: View, size: Size, aliased: bool = False) -> np.ndarray:
     """RGB bytes. `aliased` shrinks without smoothing, as some phones' resizers do."""
     rgb = read_image(view.frame.picture, cv2.IMREAD_COLOR_RGB)
-    spanned_px = np.abs(view.homography.diagonal()[:2]) * rgb.shape[1::-1]
+    spanned_px = view.share_of_frame * rgb.shape[1::-1]
     if aliased or (spanned_px / size).max() < 1.8:
         return cut(rgb, view, size, cv2.INTER_CUBIC, cv2.BORDER_REFLECT)
     doubled = cut(rgb, view, (2 * size[0], 2 * size[1]), cv2.INTER_LINEAR, cv2.BORDER_REFLECT)
@@ -100,3 +105,8 @@ def truth_of(view: View, codes: np.ndarray, size: Size) -> np.ndarray:
     log_depth = np.log((millimetres / (1000 * view.nearer_by * stretch)).clip(0.1, FAR_M))
     maps = [log_depth, millimetres > 0, (points >= PERSON_BIT).any(0)]
     return np.stack(maps).astype(np.float32)
+
+
+def traits_of(view: View, size: Size) -> np.ndarray:
+    cells = cut(view.frame.read_traits(), view, size, cv2.INTER_LINEAR, cv2.BORDER_REPLICATE)
+    return cells.transpose(2, 0, 1)

@@ -36,12 +36,12 @@ IN_THE_WAY: list[Callable[[Site], None]] = [
 
 
 class Mix(NamedTuple):
-    build: Callable[[Scene], str]  # Returns the kind of place.
+    build: Callable[[Scene], None]
     camera: Callable[[Scene, int], Camera | None]
     game_like_share: float
 
 
-def _any_place(scene: Scene) -> str:
+def _any_place(scene: Scene) -> None:
     dice = scene.dice
     place = dice.weighted({name: mix[0] for name, mix in PLACE_MIX.items()})
     length_m = dice.uniform(*PLACE_MIX[place][1:])
@@ -51,20 +51,18 @@ def _any_place(scene: Scene) -> str:
     if length_m > 5 and dice.chance(0.35):
         scene.doorways_z = [dice.uniform(2, length_m - 2)]
     PLACES[place](scene, length_m)
-    return place
 
 
-def _place_with_hazards(scene: Scene) -> str:
-    place = _any_place(scene)
+def _place_with_hazards(scene: Scene) -> None:
+    _any_place(scene)
     for hazard in (hazards.pole, hazards.low_box, hazards.low_box, hazards.head_height_sign):
         hazard(scene.anywhere())
     for _ in range(2):
         stand_model(scene.anywhere(), "chair")
         table(scene.anywhere(), with_chairs=False)
-    return place
 
 
-def _things_in_the_way(scene: Scene) -> str:
+def _things_in_the_way(scene: Scene) -> None:
     """Each stands alone on open floor, with nothing beside it to lend it a size."""
     dice, length_m = scene.dice, 13
     place = dice.choice(("room", "office", "shop", "street", "open_ground"))
@@ -74,10 +72,9 @@ def _things_in_the_way(scene: Scene) -> str:
     for z in (2.5, 6.5, 10.5):
         turn_deg = dice.turn_deg() if dice.chance(0.5) else dice.gauss(180, 20)
         dice.choice(IN_THE_WAY)(scene.at(dice.within(0.3), 0, z, turn_deg).tagged(Tag.OBSTACLE))
-    return place
 
 
-def _clear_way(scene: Scene) -> str:
+def _clear_way(scene: Scene) -> None:
     """A patch on the ground can pass for a box, and a joint that runs straight ahead for a pole."""
     dice, length_m = scene.dice, 16
     place = dice.choice(("room", "office", "shop", "corridor", *["street", "open_ground"] * 2))
@@ -87,21 +84,18 @@ def _clear_way(scene: Scene) -> str:
     for _ in range(dice.randint(0, 2)):
         line = scene.at(dice.within(0.3), 0, length_m / 2).shadowless()
         line.box(scene.palette.paint(), (dice.log_uniform(0.008, 0.1), 0.003, length_m))
-    return place
 
 
-def _place_with_people(scene: Scene) -> str:
+def _place_with_people(scene: Scene) -> None:
     place = scene.dice.weighted({"street": 3, "open_ground": 4, "backdrop": 2, "shop": 1})
     PLACES[place](scene, 10)
     crowd(scene, 3)
-    return place
 
 
-def _room_of_tables(scene: Scene) -> str:
+def _room_of_tables(scene: Scene) -> None:
     for z in (1.2, 3.2, 5.2, 7.2):
         laden_table(scene.at(z=z, turn_deg=scene.dice.choice((0, 180))))
     PLACES[scene.dice.choice(("room", "office"))](scene, 9)
-    return "tables"
 
 
 MIXES = {

@@ -1,6 +1,7 @@
 """One rendered view, and how a folder of them is written."""
 
 import json
+from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -22,23 +23,29 @@ class Sample:
     person: np.ndarray
     focal_px: float
     gravity: np.ndarray  # Unit, pointing down, in camera axes: x right, y down, z forward.
-    camera_height_m: float
-    place: str
+
+
+def to_codes(depth_m: np.ndarray, person: np.ndarray | None) -> np.ndarray:
+    """Millimetres in the low 15 bits, 0 for unknown, with the top bit set on people."""
+    codes = (depth_m * 1000 + 0.5).clip(0, FARTHEST_MM).astype(np.uint16)
+    if person is not None:
+        codes[person] |= PERSON_BIT
+    return codes
+
+
+def index_line(name: str, picture: np.ndarray, focal_px: float, gravity: Iterable[float]) -> str:
+    entry = {
+        "id": name,
+        "width": picture.shape[1],
+        "height": picture.shape[0],
+        "focal_px": round(focal_px, 3),
+        "gravity": [round(float(part), 5) for part in gravity],
+    }
+    return json.dumps(entry) + "\n"
 
 
 def write_sample(folder: Path, name: str, sample: Sample) -> str:
     """Writes NAME.jpg and NAME.png, and returns the sample's line for the folder's index."""
     write_jpeg(folder / f"{name}.jpg", sample.rgb, quality=92)
-    labels = np.minimum(sample.depth_m * 1000 + 0.5, FARTHEST_MM).astype(np.uint16)
-    labels[sample.person] |= PERSON_BIT
-    cv2.imwrite(str(folder / f"{name}.png"), labels)
-    entry = {
-        "id": name,
-        "width": sample.rgb.shape[1],
-        "height": sample.rgb.shape[0],
-        "focal_px": round(sample.focal_px, 3),
-        "gravity": [round(float(part), 5) for part in sample.gravity],
-        "camera_height_m": round(sample.camera_height_m, 3),
-        "place": sample.place,
-    }
-    return json.dumps(entry) + "\n"
+    cv2.imwrite(str(folder / f"{name}.png"), to_codes(sample.depth_m, sample.person))
+    return index_line(name, sample.rgb, sample.focal_px, sample.gravity)

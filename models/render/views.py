@@ -31,7 +31,7 @@ def generate(library: Library, mix: Mix, seed: str, long_side: int) -> Iterator[
     while True:
         game_like = dice.chance(mix.game_like_share)
         scene = Scene(library, dice, game_like)
-        place = mix.build(scene)
+        mix.build(scene)
         if game_like:
             scene.lighting = game_light(scene.lighting, dice)
         renderer.show(scene)
@@ -48,8 +48,6 @@ def generate(library: Library, mix: Mix, seed: str, long_side: int) -> Iterator[
                 person=view.tags & Tag.PERSON.value > 0,
                 focal_px=camera.lens.focal_px,
                 gravity=camera.gravity,
-                camera_height_m=camera.position[1],
-                place=place,
             )
 
 
