@@ -106,6 +106,28 @@ describe('making up for the lag', () => {
     expect(steps.at(-1).level).toBe('close');
   });
 
+  describe('when a stray reading breaks the line', () => {
+    const closing = times(15, 0).map((_, i) => 2.6 - i * 0.08);
+
+    test('the alert keeps up with the readings', async () => {
+      const script = [...closing, 1.1, 1.04, 1.24, 1.16, 1.08, 0.99];
+      const steps = await scripted().feed(script);
+      expect(steps.at(-1).level).toBe('close');
+    });
+
+    test('a nearer part of the thing never moves the alert away', async () => {
+      const steps = await scripted().feed([...closing, 1.4, 1.32, 0.95]);
+      const [before, after] = steps.slice(-2).map(step => step.distanceM);
+      expect(after).toBeLessThan(before);
+    });
+
+    test('a spike brings the alert one step nearer at most', async () => {
+      const steps = await scripted().feed([...closing, 0.9]);
+      const [before, after] = steps.slice(-2).map(step => step.distanceM);
+      expect(before - after).toBeCloseTo(0.08);
+    });
+  });
+
   test('five readings a second still alarm before impact', async () => {
     expect(await alarmStartM({ frameMs: 200 })).toBeGreaterThan(0.3);
   });

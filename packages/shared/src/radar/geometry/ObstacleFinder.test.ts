@@ -244,6 +244,20 @@ describe('following', () => {
     readings.forEach(metres => expect(metres).toBeCloseTo(2.2, 1));
   });
 
+  test('does not creep along a floor that has drifted too near a low phone to be fitted', () => {
+    const find = finder();
+    find(roomDepth([], { heightM: 0.92, pitchDeg: 20 }));
+    const drifted = roomDepth([], { heightM: 0.7, pitchDeg: 20 });
+    const readings = Array.from({ length: 8 }, () => find(drifted).distanceM);
+    expect(Math.min(...readings)).toBeGreaterThan(1.2);
+  });
+
+  test('keeps a low table that hides the floor from a low phone', () => {
+    const lowTable = aheadM => box([-9, 9], [0, 0.4], aheadM, 9);
+    const pose = { heightM: 0.92, pitchDeg: 10 };
+    expect(walkUpTo(lowTable, 0.4, pose).distanceM).toBeCloseTo(0.4, 1);
+  });
+
   test('keeps a table when the wall behind it fills the beam', () => {
     const find = finder();
     let sighting;

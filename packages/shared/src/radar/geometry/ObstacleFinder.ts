@@ -11,7 +11,6 @@ import { sceneOf, type Scene } from './scene';
 const MAX_AZIMUTH_DEG = 30;
 /** Without gravity, how long the last floor still says which way is down. */
 const TILT_KEPT_MS = 3000;
-const UNDER_A_LEVEL_PHONE = { down: LEVEL_DOWN, dropM: MIN_DROP_M };
 
 export interface DepthView {
   grid: DepthGrid;
@@ -59,18 +58,17 @@ export class ObstacleFinder {
 
   /** Where the floor should be while furniture hides it. It frees no cell. */
   private likelyGround(view: DepthView, scene: Scene): Plane {
-    const remembered = this.rememberedGround(view);
-    return { down: remembered.down, dropM: likelyDropM(scene, remembered) };
+    const remembered = this.rememberedFloor(view);
+    return remembered
+      ? { down: remembered.down, dropM: likelyDropM(scene, remembered) }
+      : { down: view.gravity ?? LEVEL_DOWN, dropM: MIN_DROP_M };
   }
 
-  private rememberedGround({ gravity, timestampMs }: DepthView): Plane {
+  private rememberedFloor({ gravity, timestampMs }: DepthView): Plane | null {
     const { lastFloor } = this;
-    if (gravity) {
-      return { down: gravity, dropM: lastFloor?.dropM ?? MIN_DROP_M };
-    }
-    const isRecent =
-      lastFloor &&
-      Math.abs(timestampMs - lastFloor.timestampMs) <= TILT_KEPT_MS;
-    return isRecent ? lastFloor : UNDER_A_LEVEL_PHONE;
+    if (!lastFloor) return null;
+    if (gravity) return { down: gravity, dropM: lastFloor.dropM };
+    const ageMs = Math.abs(timestampMs - lastFloor.timestampMs);
+    return ageMs <= TILT_KEPT_MS ? lastFloor : null;
   }
 }

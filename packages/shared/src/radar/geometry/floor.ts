@@ -111,7 +111,7 @@ export function likelyDropM(scene: Scene, { down, dropM }: Plane): number {
     .map((_, column) => reach(scene, column, row, down))
     .filter(isDepth);
   const lowestM = dropsM.length ? percentile(dropsM, 0.8) : 0;
-  const isFloorDeep = lowestM >= Math.max(MIN_DROP_M, dropM * (1 - MAX_DRIFT));
+  const isFloorDeep = lowestM >= dropM * (1 - MAX_DRIFT);
   return isFloorDeep ? Math.min(lowestM, dropM) : dropM;
 }
 

@@ -3,6 +3,7 @@
 import { clamp } from '../../helpers/numbers';
 import type { TimedDistance } from '../reading';
 import { findApproach, withReading, type Approach } from './approach';
+import { Momentum } from './Momentum';
 import { RAW_WEIGHT, Smoother } from './Smoother';
 import { SuddenObstacle } from './SuddenObstacle';
 
@@ -32,6 +33,7 @@ function lagM(smoothedM: number, approach: Approach): number {
 export class Track {
   private readonly smoother = new Smoother();
   private readonly sudden = new SuddenObstacle();
+  private readonly momentum = new Momentum();
   private recent: TimedDistance[] = [];
 
   /** Whether a reading belongs to this run. */
@@ -47,9 +49,10 @@ export class Track {
     const smoothedM = this.smoother.add(reading);
     const approach = findApproach(this.recent);
     const timelyM = smoothedM - (approach ? lagM(smoothedM, approach) : 0);
+    const distanceM = clamp(timelyM, 0, suddenM ?? Infinity);
     return {
       smoothedM,
-      distanceM: clamp(timelyM, 0, suddenM ?? Infinity),
+      distanceM: this.momentum.carry(distanceM, reading, approach),
       closingMPerS: approach?.speedMPerS ?? 0,
     };
   }

@@ -3,7 +3,7 @@
 import { mean } from '../../helpers/numbers';
 import type { TimedDistance } from '../reading';
 
-const WINDOW_MS = 600;
+export const APPROACH_WINDOW_MS = 600;
 const MIN_READINGS = 3;
 const MIN_SPAN_MS = 300;
 const MIN_SPEED_M_PER_S = 0.3;
@@ -56,7 +56,8 @@ export function withReading(
   const isSameThing =
     recent.length > 0 && !isJump(recent[recent.length - 1], reading);
   return [...(isSameThing ? recent : []), reading].filter(
-    each => Math.abs(reading.timestampMs - each.timestampMs) <= WINDOW_MS,
+    each =>
+      Math.abs(reading.timestampMs - each.timestampMs) <= APPROACH_WINDOW_MS,
   );
 }
 
