@@ -25,7 +25,8 @@ from render.dice import Dice
 
 SOURCES = [
     Source("renders", 0.065, max_zoom=1.4),
-    Source("renders-walking", 0.11, carried=True),
+    Source("renders-walking", 0.105, carried=True),
+    Source("renders-wide-walls", 0.025, carried=True),
     Source("renders-last-steps", 0.07, carried=True),
     Source("renders-clear-ways", 0.05, carried=True),
     Source("renders-people", 0.045, max_zoom=1.2),
@@ -36,7 +37,7 @@ SOURCES = [
     Source("desks", 0.006, max_zoom=3, marks_people=False),
     Source("table-tops", 0.003, max_zoom=2),
     Source("sun-photos-labelled", 0.11, max_zoom=4, has_traits=True),
-    Source("coco-labelled", 0.4, max_zoom=1.3, has_traits=True),
+    Source("coco-labelled", 0.38, max_zoom=1.3, has_traits=True),
     Source("pavements-labelled", 0.006, max_zoom=1.3, has_traits=True),
 ]
 LEAST_SHARE_FOR_TRAITS = 0.2  # A smaller view spans too few of the teacher's patches.

@@ -9,6 +9,7 @@ from render.people import crowd, person
 from render.places import PLACES, hazards
 from render.places.furniture import laden_table, stand_model, table
 from render.places.outdoors import flat_marks
+from render.places.walls import door, wall, wall_style
 from render.scene import Area, Scene, Site, Tag
 from render.viewpoints import (
     any_camera,
@@ -17,6 +18,7 @@ from render.viewpoints import (
     person_camera,
     table_camera,
     walking_camera,
+    wall_camera,
 )
 
 # Each place's share of the views, and its shortest and longest length in metres.
@@ -86,6 +88,20 @@ def _clear_way(scene: Scene) -> None:
         line.box(scene.palette.paint(), (dice.log_uniform(0.008, 0.1), 0.003, length_m))
 
 
+def _wide_wall(scene: Scene) -> None:
+    """With nothing else in view, the ground before a wall can pass for a table top."""
+    dice, length_m = scene.dice, 12
+    scene.lane = Area(-1, 1, -1, length_m)
+    PLACES[dice.choice(("room", "office", "shop", "street", "open_ground"))](scene, length_m)
+    site, palette = scene.at(z=length_m / 2, turn_deg=180 + dice.within(20)), scene.palette
+    surface = palette.textured_wall() if dice.chance(0.3) else None
+    wall(site, 20, wall_style(scene, scene.ceiling_m or dice.uniform(2, 6), surface))
+    if dice.chance(0.2):
+        door(site.at(dice.within(1)))
+    scene.subjects.clear()
+    site.mark("wall", 2)
+
+
 def _place_with_people(scene: Scene) -> None:
     place = scene.dice.weighted({"street": 3, "open_ground": 4, "backdrop": 2, "shop": 1})
     PLACES[place](scene, 10)
@@ -103,6 +119,7 @@ MIXES = {
     "walking": Mix(_place_with_hazards, walking_camera, 0.3),
     "last-steps": Mix(_things_in_the_way, last_steps_camera, 0.1),
     "clear-ways": Mix(_clear_way, clear_way_camera, 0.1),
+    "wide-walls": Mix(_wide_wall, wall_camera, 0.05),
     "people": Mix(_place_with_people, person_camera, 0),
     "tables": Mix(_room_of_tables, table_camera, 0),
 }

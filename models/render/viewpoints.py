@@ -149,6 +149,13 @@ def clear_way_camera(scene: Scene, long_side: int) -> Camera:
     return Camera(_lens(dice, long_side, 1), position, *aim_deg)
 
 
+def wall_camera(scene: Scene, long_side: int) -> Camera:
+    dice, [wall] = scene.dice, scene.subjects
+    position = (dice.within(0.4), dice.uniform(0.9, 1.55), wall.z - dice.uniform(0.6, 5))
+    aim_deg = (dice.gauss(0, 8), dice.uniform(-2, 32), dice.gauss(0, 3))
+    return Camera(_lens(dice, long_side, 1), position, *aim_deg)
+
+
 def person_camera(scene: Scene, long_side: int) -> Camera | None:
     """From any height, so that a person's size gives the distance, not their place in the frame."""
     dice = scene.dice
