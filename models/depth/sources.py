@@ -9,11 +9,9 @@ from depth.frames import read_index
 from depth.views import Size, View, close_zoom, random_view, truth_of
 from render.dice import Dice
 
-CLOSE_SHARE = 0.38
-
 
 class Source(NamedTuple):
-    """A folder, its share of the views, and how far its pictures may be enlarged.
+    """A folder, its share of the views, and how far and how often its pictures are enlarged.
 
     Views of a `carried` folder keep their true scale, so that they teach how high a phone is held.
     """
@@ -21,6 +19,7 @@ class Source(NamedTuple):
     name: str
     share: float = 1.0
     max_zoom: float = 1.0
+    close_share: float = 0.38
     carried: bool = False
     marks_people: bool = True
     has_traits: bool = False
@@ -41,7 +40,7 @@ class Mixture:
         [source] = dice.choices(list(self.frames), [source.share for source in self.frames])
         frame = dice.choice(self.frames[source])
         codes = frame.read_codes()
-        is_close = not source.carried and dice.chance(CLOSE_SHARE)
+        is_close = not source.carried and dice.chance(source.close_share)
         slight = 1 + dice.uniform(0, 0.35 if source.carried else 0.6) ** 2
         zoom = close_zoom(codes, source.max_zoom, dice) if is_close else slight
         view = random_view(frame, zoom, source.carried, dice)

@@ -23,6 +23,8 @@ from depth.student import INPUT_SIZE, OUTPUT_SIZE, TRAITS_SIZE, Student
 from depth.views import picture_of, traits_of
 from render.dice import Dice
 
+# With COCO's real close-ups in the mix, more zoomed crops make whole rooms read too near.
+ROOMS_CLOSE = 0.24
 SOURCES = [
     Source("renders", 0.065, max_zoom=1.4),
     Source("renders-walking", 0.105, carried=True),
@@ -31,13 +33,13 @@ SOURCES = [
     Source("renders-clear-ways", 0.05, carried=True),
     Source("renders-people", 0.045, max_zoom=1.2),
     Source("renders-tables", 0.035, max_zoom=1.3),
-    Source("nyu", 0.055, max_zoom=5),
-    Source("sun-measured", 0.04, max_zoom=5),
-    Source("sun3d", 0.005, max_zoom=5),
-    Source("desks", 0.006, max_zoom=3, marks_people=False),
-    Source("table-tops", 0.003, max_zoom=2),
-    Source("sun-photos-labelled", 0.11, max_zoom=4, has_traits=True),
-    Source("coco-labelled", 0.38, max_zoom=1.3, has_traits=True),
+    Source("nyu", 0.065, max_zoom=4, close_share=ROOMS_CLOSE),
+    Source("sun-measured", 0.05, max_zoom=4, close_share=ROOMS_CLOSE),
+    Source("sun3d", 0.008, max_zoom=4, close_share=ROOMS_CLOSE),
+    Source("desks", 0.008, max_zoom=2, close_share=ROOMS_CLOSE, marks_people=False),
+    Source("table-tops", 0.003, max_zoom=2, close_share=ROOMS_CLOSE),
+    Source("sun-photos-labelled", 0.15, max_zoom=3.5, close_share=ROOMS_CLOSE, has_traits=True),
+    Source("coco-labelled", 0.3, close_share=0, has_traits=True),
     Source("pavements-labelled", 0.006, max_zoom=1.3, has_traits=True),
 ]
 LEAST_SHARE_FOR_TRAITS = 0.2  # A smaller view spans too few of the teacher's patches.
