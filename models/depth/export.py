@@ -16,12 +16,17 @@ from torch.nn import functional
 from depth.student import INPUT_HEIGHT, INPUT_WIDTH, Student, rays
 
 NEAREST_M, FARTHEST_M = 0.1, 30.0
-# Held-out things within 0.7 m read too far, and a late warning is the worse fault. So all but the
-# ground, which the radar must find at its true height, is brought a little nearer.
-CAUTION = 0.04
-GROUND_BELOW_M, FADE_M = 0.85, 0.1
+# Held-out things within 0.7 m read too far, and a late warning is the worse fault. So near things
+# are brought a little nearer, but not the ground, which the radar must find at its true height.
+CAUTION = 0.06
+GROUND_BELOW_M = (0.75, 0.85)
+NEAR_WITHIN_M = (2.0, 2.5)
 LARGE_LAYERS = r"Student_student/[\w.]+(Sequential_[23]|coarse_context)/"
 TOLERANCE = 0.1
+
+
+def fading(metres: Tensor, full_m: float, none_m: float) -> Tensor:
+    return ((none_m - metres) / (none_m - full_m)).clamp(1e-3, 1)
 
 
 class AppModel(nn.Module):
@@ -35,7 +40,8 @@ class AppModel(nn.Module):
         log_depth, accurate, person, sighted, _ = self.student(pixels.float()[..., :3], camera)
         depth_m = log_depth.clamp(math.log(NEAREST_M), math.log(FARTHEST_M)).exp()
         below_m = depth_m * rays(camera, *depth_m.shape[1:])[1].reshape(depth_m.shape)
-        depth_m = depth_m * (1 - CAUTION * ((GROUND_BELOW_M - below_m) / FADE_M).clamp(1e-3, 1))
+        caution = CAUTION * fading(below_m, *GROUND_BELOW_M) * fading(depth_m, *NEAR_WITHIN_M)
+        depth_m = depth_m * (1 - caution)
         # Doubt about scale alone never goes under 0.5, so a plain wall stays an obstacle.
         confidence = sighted.sigmoid().reshape(1, 1, 1) * (0.5 + 0.5 * accurate.sigmoid())
         return torch.stack([depth_m, confidence, person.sigmoid()], dim=-1)
