@@ -80,9 +80,8 @@ def hint_of(boxes: Sequence[Box], lesson: Lesson) -> Hint:
     return Hint(fmean(map(median, shifts.values()), weights) if shifts else 0.0, sum(weights))
 
 
-def fit_shift(summaries: Tensor, hints: Sequence[Hint]) -> Tensor:
+def fit_shift(summaries: Tensor, shifts: Tensor, weights: Tensor) -> Tensor:
     """Weights that tell a photo's hint from its look. With no things, the teacher stands."""
-    shifts, weights = torch.tensor(hints).T
     weighted = summaries.T * weights.where(weights > 0, WEIGHT_WITHOUT_THINGS)
     spread = weighted @ summaries + RIDGE * torch.eye(len(weighted))
     return torch.linalg.solve(spread, weighted @ shifts)
@@ -91,5 +90,5 @@ def fit_shift(summaries: Tensor, hints: Sequence[Hint]) -> Tensor:
 def corrections(summaries: Tensor, hints: Sequence[Hint]) -> list[float]:
     """One box is a rough guide, so each photo leans on the fit over all that look like it."""
     shifts, weights = torch.tensor(hints).T
-    fitted = summaries @ fit_shift(summaries, hints)
+    fitted = summaries @ fit_shift(summaries, shifts, weights)
     return fitted.lerp(shifts, weights / (weights + FIT_WEIGHT)).tolist()
